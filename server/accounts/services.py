@@ -1,0 +1,16 @@
+"""The account's revision counter, which orders all changes that `/sync` delivers."""
+
+from accounts.models import User
+
+
+def lock_account(user: User) -> User:
+    """Return the current row of `user`, locked until the enclosing transaction ends."""
+    return User.objects.select_for_update(no_key=True).get(pk=user.pk)
+
+
+def increment_revision(locked_user: User, count: int = 1) -> range:
+    """Reserve and return `count` revisions. `locked_user` must come from `lock_account`."""
+    first_revision = locked_user.revision + 1
+    locked_user.revision += count
+    locked_user.save(update_fields=["revision"])
+    return range(first_revision, first_revision + count)

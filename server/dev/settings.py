@@ -1,0 +1,21 @@
+"""Development settings: fakes in place of outside services, and no required variable."""
+
+from config.base_settings import *  # noqa: F403
+from config.base_settings import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+
+DEBUG = True
+SECRET_KEY = "development-only-secret-key-that-signs-no-real-token"
+# A phone addresses the server by the computer's address on the local network.
+ALLOWED_HOSTS = ["*"]
+
+DATABASE_URL = env.str("DATABASE_URL", "postgres://localhost:5432/moonstep")
+DATABASES = {"default": build_database_settings(DATABASE_URL)}
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+ROOT_URLCONF = "dev.urls"
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
+# Tasks run in the server's process, because the locmem outbox lives in the process that sends.
+CELERY_TASK_ALWAYS_EAGER = True

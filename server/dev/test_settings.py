@@ -1,0 +1,4 @@
+from dev.settings import *  # noqa: F403
+
+# Argon2 is slow by design, and nearly every test creates a user.
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
