@@ -1,0 +1,39 @@
+import type { ExpoConfig } from 'expo/config';
+
+// Expo evaluates this file without the app's TypeScript modules, so the tokens are repeated.
+const BACKGROUND_COLOR = '#16305A';
+
+const config: ExpoConfig = {
+  name: 'Moonstep',
+  slug: 'moonstep',
+  version: '1.0.0',
+  scheme: 'moonstep',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.moonstep',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.moonstep',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+  },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,79 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { AppState, View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, G, Line } from 'react-native-svg';
+
+import { colors } from '@/app/constants/theme';
+import { getRemainingMs, type Timer } from '@/app/domain/timer';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const RING_WIDTH = 20;
+const RING_RADIUS = 50 - RING_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const TICK_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
+
+interface TimerDiscProps extends PropsWithChildren {
+  timer: Timer;
+  color: string;
+  size: number;
+}
+
+/** A ring that shrinks clockwise on the UI thread. `children` are centred inside it. */
+export function TimerDisc({ timer, color, size, children }: TimerDiscProps) {
+  const remainingFraction = useSharedValue(1);
+
+  useEffect(() => {
+    const restartAnimation = () => {
+      const remainingMs = getRemainingMs(timer, Date.now());
+      remainingFraction.set(remainingMs / timer.durationMs);
+      if (timer.status === 'paused') return;
+      // The ring shows the remaining time, so it also moves under the reduce-motion setting.
+      remainingFraction.set(
+        withTiming(0, {
+          duration: remainingMs,
+          easing: Easing.linear,
+          reduceMotion: ReduceMotion.Never,
+        }),
+      );
+    };
+    restartAnimation();
+    const subscription = AppState.addEventListener('change', restartAnimation);
+    return () => subscription.remove();
+  }, [timer, remainingFraction]);
+
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: CIRCUMFERENCE * (1 - remainingFraction.get()),
+  }));
+
+  return (
+    <View className="items-center justify-center" style={{ width: size, height: size }}>
+      <View aria-hidden className="absolute inset-0">
+        <Svg width={size} height={size} viewBox="-50 -50 100 100">
+          <G fill="none" strokeWidth={RING_WIDTH} transform="scale(-1 1) rotate(-90)">
+            <Circle r={RING_RADIUS} stroke={colors.surfaceInset} />
+            <AnimatedCircle
+              testID="timer-ring"
+              r={RING_RADIUS}
+              stroke={color}
+              strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+              animatedProps={animatedProps}
+            />
+          </G>
+          <G stroke={colors.onPrimary} strokeOpacity={0.35} strokeLinecap="round">
+            {TICK_ANGLES.map((angle) => (
+              <Line key={angle} y1={45} y2={47.5} transform={`rotate(${angle})`} />
+            ))}
+          </G>
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { Switch, View } from 'react-native';
+
+import { colors } from '@/app/constants/theme';
+
+import { Text } from './Text';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
+  return (
+    <View className="min-h-14 flex-row items-center gap-3 rounded-control bg-surfaceInset px-3.5 py-2">
+      <View className="flex-1">
+        <Text variant="label" className="text-[16px]">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <Switch
+        aria-label={title}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ true: colors.primary, false: colors.surfaceSolid }}
+        thumbColor={colors.textPrimary}
+        ios_backgroundColor={colors.surfaceSolid}
+      />
+    </View>
+  );
+}

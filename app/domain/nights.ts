@@ -1,0 +1,83 @@
+import { v5 as uuidV5 } from 'uuid';
+
+import type { ClockTime, IsoDate, SleepEntry } from './records';
+import {
+  combineDateAndTime,
+  getMinutesBetween,
+  getUtcOffset,
+  MS_PER_MINUTE,
+  shiftIsoDate,
+  toIsoDate,
+} from './time';
+
+/** A bedtime before this clock time belongs to the evening before. */
+const NIGHT_BOUNDARY: ClockTime = '06:00';
+const MAX_LATENCY_MS = 6 * 60 * MS_PER_MINUTE;
+const MAX_TIME_IN_BED_MS = 18 * 60 * MS_PER_MINUTE;
+
+export interface NightClockTimes {
+  night: IsoDate;
+  bedtime: ClockTime;
+  onset: ClockTime;
+  wake: ClockTime;
+}
+
+export type NightInstants = Pick<
+  SleepEntry,
+  'bedtime' | 'bedtimeUtcOffset' | 'onsetAt' | 'onsetUtcOffset' | 'wakeAt' | 'wakeUtcOffset'
+>;
+
+export type NightResolution =
+  | { isValid: true; instants: NightInstants }
+  | { isValid: false; field: 'onset'; error: 'onsetBeforeBedtime' }
+  | { isValid: false; field: 'wake'; error: 'wakeBeforeOnset' | 'wakeInFuture' };
+
+/** Every device derives the same id, so two offline devices write one record. */
+export function deriveSleepEntryId(childId: string, night: IsoDate): string {
+  return uuidV5(night, childId);
+}
+
+export function getLastNight(now: Date): IsoDate {
+  return shiftIsoDate(toIsoDate(now), -1);
+}
+
+function findFirstOccurrence(time: ClockTime, notBefore: Date): Date {
+  const date = toIsoDate(notBefore);
+  const sameDay = combineDateAndTime(date, time);
+  return sameDay >= notBefore ? sameDay : combineDateAndTime(shiftIsoDate(date, 1), time);
+}
+
+/** Infers the dates of three clock times in the device's time zone, and validates their order. */
+export function resolveNight(times: NightClockTimes, now: Date): NightResolution {
+  const bedtimeDate = times.bedtime < NIGHT_BOUNDARY ? shiftIsoDate(times.night, 1) : times.night;
+  const bedtime = combineDateAndTime(bedtimeDate, times.bedtime);
+  const onset = findFirstOccurrence(times.onset, bedtime);
+  const wake = findFirstOccurrence(times.wake, new Date(onset.getTime() + 1));
+
+  if (onset.getTime() - bedtime.getTime() > MAX_LATENCY_MS) {
+    return { isValid: false, field: 'onset', error: 'onsetBeforeBedtime' };
+  }
+  if (wake.getTime() - bedtime.getTime() > MAX_TIME_IN_BED_MS) {
+    return { isValid: false, field: 'wake', error: 'wakeBeforeOnset' };
+  }
+  if (wake > now) return { isValid: false, field: 'wake', error: 'wakeInFuture' };
+
+  const instants = {
+    bedtime: bedtime.toISOString(),
+    bedtimeUtcOffset: getUtcOffset(bedtime),
+    onsetAt: onset.toISOString(),
+    onsetUtcOffset: getUtcOffset(onset),
+    wakeAt: wake.toISOString(),
+    wakeUtcOffset: getUtcOffset(wake),
+  };
+  return { isValid: true, instants };
+}
+
+export function getTotalSleepMinutes(night: NightInstants): number {
+  return getMinutesBetween(night.onsetAt, night.wakeAt);
+}
+
+/** Returns the time to fall asleep, or null for an imported night without a bedtime. */
+export function getLatencyMinutes(night: NightInstants): number | null {
+  return night.bedtime === null ? null : getMinutesBetween(night.bedtime, night.onsetAt);
+}

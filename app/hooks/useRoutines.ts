@@ -1,0 +1,20 @@
+import { findTonightRoutine, listRoutines } from '@/app/db/routineRepository';
+import { routineRuns, routines } from '@/app/db/schema/records';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useRoutines(childId: string) {
+  return useDatabaseQuery({
+    key: ['routines', childId],
+    tables: [routines],
+    read: (db) => listRoutines(db, childId),
+  });
+}
+
+export function useTonightRoutine(childId: string) {
+  return useDatabaseQuery({
+    key: ['tonightRoutine', childId],
+    tables: [routines, routineRuns],
+    read: (db) => findTonightRoutine(db, childId),
+  });
+}

@@ -1,0 +1,22 @@
+import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
+import { RunScreen } from '@/app/screens/routines/RunScreen';
+import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
+import { StoreScreen } from '@/app/screens/store/StoreScreen';
+
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+export function SignedInNavigator() {
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+        <Stack.Screen name="Run" component={RunScreen} />
+        <Stack.Screen name="NightForm" component={NightFormScreen} />
+        <Stack.Screen name="Store" component={StoreScreen} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

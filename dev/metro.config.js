@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.sourceExts.push('sql');
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: require.resolve('../global.css'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

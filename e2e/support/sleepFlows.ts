@@ -1,0 +1,17 @@
+import type { Device } from './device';
+
+/** Starts on Home, and ends in the form with last night filled in. */
+export async function draftLastNight(device: Device, wake = '06:30'): Promise<void> {
+  const { t } = device;
+  await device.getText(t('sleep.prompt.title')).click();
+  await device.pickValue(t('sleep.form.bedtime'), '20:00');
+  await device.pickValue(t('sleep.form.onset'), '20:25');
+  await device.pickValue(t('sleep.form.wake'), wake);
+  await device.pressControl(t('sleep.quality.4'), 'radio');
+}
+
+/** Logs 10 h 05 min of sleep for last night. Starts and ends on Home. */
+export async function logLastNight(device: Device): Promise<void> {
+  await draftLastNight(device);
+  await device.pressControl(device.t('sleep.form.save'));
+}
