@@ -23,6 +23,19 @@ function parseResponse({ status, data }: AxiosResponse<unknown>): unknown {
   throw new NetworkError(`The response with status ${status} did not come from the API.`);
 }
 
+function parseBinaryResponse(response: AxiosResponse<ArrayBuffer>): unknown {
+  const contentType = String(response.headers['content-type']);
+  if (contentType.startsWith('application/json')) {
+    const data: unknown = JSON.parse(new TextDecoder().decode(response.data));
+    return parseResponse({ ...response, data });
+  }
+  // A captive portal answers 200 with its own page.
+  if (response.status === 200 && !contentType.startsWith('text/html')) {
+    return new Uint8Array(response.data);
+  }
+  throw new NetworkError(`The response with status ${response.status} is not a file of the API.`);
+}
+
 export function createTransport(baseURL: string, adapter: AxiosAdapter): Transport {
   const http = axios.create({
     baseURL,
@@ -30,10 +43,13 @@ export function createTransport(baseURL: string, adapter: AxiosAdapter): Transpo
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
-  return (config) =>
-    http.request(config).then(parseResponse, (cause: unknown) => {
+  return async (config) => {
+    const response = await http.request(config).catch((cause: unknown) => {
       throw new NetworkError(`The request to ${config.url} got no response.`, { cause });
     });
+    const isBinary = config.responseType === 'arraybuffer';
+    return isBinary ? parseBinaryResponse(response) : parseResponse(response);
+  };
 }
 
 /** The HTTP API, typed from the server's OpenAPI file. */
@@ -42,6 +58,12 @@ export class ApiClient {
 
   get<P extends PathOf<'get'>>(url: P, params?: QueryOf<P>) {
     return this.sendRequest({ method: 'get', url, params }) as Promise<ResponseBody<P, 'get'>>;
+  }
+
+  /** Downloads a file. */
+  getBytes(url: PathOf<'get'>) {
+    const config = { method: 'get', url, responseType: 'arraybuffer' } as const;
+    return this.sendRequest(config) as Promise<Uint8Array>;
   }
 
   post<P extends PathOf<'post'>>(url: P, data: RequestBody<P>) {

@@ -15,6 +15,9 @@ export type StackRoutes = {
   SignIn: undefined;
   SignUp: undefined;
   Onboarding: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  ChildForm: { childId?: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 

@@ -4,6 +4,7 @@ import * as common from './messages/common';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
+import * as legal from './messages/legal';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
@@ -23,6 +24,7 @@ export function getMessages(language: Language) {
     errors: errors[language],
     home: home[language],
     learn: learn[language],
+    legal: legal[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],

@@ -1,3 +1,6 @@
+import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
+import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
@@ -12,6 +15,9 @@ export function SignedInNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />

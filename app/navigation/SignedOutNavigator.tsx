@@ -1,6 +1,8 @@
 import { SignInScreen } from '@/app/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/app/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/app/screens/auth/WelcomeScreen';
+import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
+import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 
 import { Stack, STACK_OPTIONS } from './stack';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -12,6 +14,8 @@ export function SignedOutNavigator() {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

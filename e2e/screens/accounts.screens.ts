@@ -15,6 +15,6 @@ test('welcome and sign-up', async ({ device, t }) => {
 test('onboarding', async ({ device, t }) => {
   await device.launchApp();
   await signUp(device);
-  await device.getText(t('children.onboarding.title')).waitFor();
+  await device.getText(t('children.onboarding.name.title')).waitFor();
   await captureScreen(device, 'onboarding');
 });

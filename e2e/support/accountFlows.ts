@@ -27,6 +27,8 @@ export async function signIn(
 export async function completeOnboarding(device: Device): Promise<void> {
   const { t } = device;
   await device.enterText(t('children.name'), 'Mia');
+  await device.pressControl(t('children.onboarding.next'));
   await device.pickValue(t('children.birthDate'), `${new Date().getFullYear() - 4}-05-01`);
+  await device.pressControl(t('children.onboarding.next'));
   await device.pressControl(t('children.onboarding.submit'));
 }

@@ -10,9 +10,10 @@ const AVATARS = [
   { icon: 'penguin', color: colors.accent2 },
 ] as const;
 
-/** The animal follows the order in which the children were added. */
+/** The animal follows the order in which the children were added. An unsaved child is last. */
 export function ChildAvatar({ childId, size }: { childId: string; size: number }) {
   const { allChildren } = useSelectedChild();
-  const index = allChildren.findIndex((child) => child.id === childId);
+  const savedIndex = allChildren.findIndex((child) => child.id === childId);
+  const index = savedIndex === -1 ? allChildren.length : savedIndex;
   return <IconDisc {...(AVATARS[index % AVATARS.length] ?? AVATARS[0])} size={size} />;
 }

@@ -1,7 +1,6 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/app/components/ui/Card';
 import { TextField } from '@/app/components/ui/TextField';
 import { useDateTimePicker } from '@/app/components/ui/useDateTimePicker';
 import { ValueRow } from '@/app/components/ui/ValueRow';
@@ -15,56 +14,73 @@ import { useNow } from '@/app/hooks/useNow';
 /** The date picker opens at a typical age. */
 const SUGGESTED_AGE_DAYS = 3 * 365;
 
-export function ChildFields({ control }: { control: Control<ChildFormValues> }) {
+interface ChildFieldProps {
+  control: Control<ChildFormValues>;
+}
+
+export function NameField({ control, onSubmit }: ChildFieldProps & { onSubmit?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      control={control}
+      name="name"
+      label={t('children.name')}
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+export function BirthDateField({ control }: ChildFieldProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { formatClockTime, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const { describeFieldError } = useErrorMessages();
-  const { openDatePicker, openTimePicker, pickerSheet } = useDateTimePicker();
-  const birthDate = useController({ control, name: 'birthDate' });
-  const bedtime = useController({ control, name: 'targetBedtime' });
-
+  const { openDatePicker, pickerSheet } = useDateTimePicker();
+  const { field, fieldState } = useController({ control, name: 'birthDate' });
+  const label = t('children.birthDate');
   return (
-    <Card>
-      <TextField
-        control={control}
-        name="name"
-        label={t('children.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+    <>
       <ValueRow
         icon="cake-variant"
         color={colors.accent4}
-        label={t('children.birthDate')}
-        value={birthDate.field.value && formatDate(birthDate.field.value)}
-        error={describeFieldError(birthDate.fieldState.error?.message)}
+        label={label}
+        value={field.value && formatDate(field.value)}
+        error={describeFieldError(fieldState.error?.message)}
         onPress={() =>
           openDatePicker({
-            label: t('children.birthDate'),
-            value: birthDate.field.value || shiftIsoDate(toIsoDate(now), -SUGGESTED_AGE_DAYS),
+            label,
+            value: field.value || shiftIsoDate(toIsoDate(now), -SUGGESTED_AGE_DAYS),
             min: getEarliestBirthDate(now),
             max: toIsoDate(now),
-            onChange: birthDate.field.onChange,
-          })
-        }
-      />
-      <ValueRow
-        icon="weather-night"
-        color={colors.accent2}
-        label={t('children.targetBedtime')}
-        value={formatClockTime(bedtime.field.value)}
-        onPress={() =>
-          openTimePicker({
-            label: t('children.targetBedtime'),
-            value: bedtime.field.value,
-            onChange: bedtime.field.onChange,
+            onChange: field.onChange,
           })
         }
       />
       {pickerSheet}
-    </Card>
+    </>
+  );
+}
+
+export function BedtimeField({ control }: ChildFieldProps) {
+  const { t } = useTranslation();
+  const { formatClockTime } = useFormatters();
+  const { openTimePicker, pickerSheet } = useDateTimePicker();
+  const { value, onChange } = useController({ control, name: 'targetBedtime' }).field;
+  const label = t('children.targetBedtime');
+  return (
+    <>
+      <ValueRow
+        icon="weather-night"
+        color={colors.accent2}
+        label={label}
+        value={formatClockTime(value)}
+        onPress={() => openTimePicker({ label, value, onChange })}
+      />
+      {pickerSheet}
+    </>
   );
 }

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { Button } from '@/app/components/ui/Button';
 import { ChoiceRow } from '@/app/components/ui/ChoiceRow';
 import { Icon } from '@/app/components/ui/Icon';
 import { Sheet } from '@/app/components/ui/Sheet';
@@ -15,6 +17,12 @@ export function ChildSwitcher() {
   const { t } = useTranslation();
   const { child, allChildren, selectChild } = useSelectedChild();
   const [isOpen, setIsOpen] = useState(false);
+  const navigation = useNavigation();
+
+  const openChildForm = () => {
+    setIsOpen(false);
+    navigation.navigate('ChildForm', {});
+  };
 
   return (
     <>
@@ -31,7 +39,18 @@ export function ChildSwitcher() {
         <Icon name="chevron-down" size={20} color={colors.textSecondary} />
       </Pressable>
       {isOpen && (
-        <Sheet title={t('children.switcherTitle')} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t('children.switcherTitle')}
+          onClose={() => setIsOpen(false)}
+          footer={
+            <Button
+              variant="secondary"
+              icon="plus"
+              label={t('children.add')}
+              onPress={openChildForm}
+            />
+          }
+        >
           {allChildren.map(({ id, name }) => (
             <ChoiceRow
               key={id}
