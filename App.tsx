@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/app/components/ErrorBoundary';
+import { LanguageEffect } from '@/app/components/profile/LanguageEffect';
 import { ToastView } from '@/app/components/ui/ToastView';
 import { colors } from '@/app/constants/theme';
 import { ServicesContext } from '@/app/context/ServicesContext';
@@ -38,6 +39,7 @@ export function App({ services }: { services: Services }) {
         <ErrorBoundary>
           <ServicesContext value={services}>
             <SettingsProvider>
+              <LanguageEffect />
               <ToastProvider>
                 <SessionProvider>
                   <RootNavigator />

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { browserDateTimePicker } from './browser/dateTimePicker';
 import { browserDocuments } from './browser/documents';
 import { browserSecureStore } from './browser/secureStore';
+import { fakeAppleSignIn } from './fakes/appleSignIn';
 import { fakeBilling } from './fakes/billing';
 
 const isBrowser = Platform.OS === 'web';
@@ -27,6 +28,7 @@ const browserServices: Partial<Services> = {
 
 export const devServices: Services = {
   ...createNativeServices(getApiUrl()),
+  appleSignIn: fakeAppleSignIn,
   billing: fakeBilling,
   ...(isBrowser && browserServices),
 };

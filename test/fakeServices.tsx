@@ -30,6 +30,7 @@ function createMemorySecureStore(): SecureStore {
 export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.invalid',
+    appleSignIn: null,
     billing: unavailableBilling,
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
     documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },

@@ -69,4 +69,8 @@ export class ApiClient {
   post<P extends PathOf<'post'>>(url: P, data: RequestBody<P>) {
     return this.sendRequest({ method: 'post', url, data }) as Promise<ResponseBody<P, 'post'>>;
   }
+
+  delete<P extends PathOf<'delete'>>(url: P) {
+    return this.sendRequest({ method: 'delete', url }) as Promise<ResponseBody<P, 'delete'>>;
+  }
 }

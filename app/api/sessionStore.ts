@@ -6,7 +6,11 @@ import type { Schemas } from './types';
 
 const SESSION_KEY = 'session';
 
-export type Session = Schemas['TokenPair'] & { email: string };
+export type Session = Schemas['TokenPair'] & {
+  email: string;
+  /** True for an Apple account without a password. Setting one ends all earlier sessions. */
+  isPasswordless?: boolean;
+};
 
 export function getUserId(session: Session): string {
   return jwtDecode<{ user_id: string }>(session.refresh).user_id;
@@ -17,7 +21,8 @@ export function isAccessTokenExpired(session: Session, now: Date): boolean {
 }
 
 export async function loadSession(secureStore: SecureStore): Promise<Session | null> {
-  const serializedSession = await secureStore.getItem(SESSION_KEY);
+  // Android cannot decrypt an item after its Keystore key is lost. Signing in replaces the item.
+  const serializedSession = await secureStore.getItem(SESSION_KEY).catch(() => null);
   return serializedSession === null ? null : (JSON.parse(serializedSession) as Session);
 }
 

@@ -14,6 +14,10 @@ export type StackRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  PasswordReset: { email: string };
+  PasswordCode: { email: string };
+  PasswordChange: undefined;
+  PartnerAccess: undefined;
   Onboarding: undefined;
   Privacy: undefined;
   Terms: undefined;

@@ -4,6 +4,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import type { Session } from '@/app/api/sessionStore';
 
 import { createRequiredContext } from './createRequiredContext';
+import { databaseFileMutex } from './databaseFileMutex';
 import { type Account, openAccount } from './openAccount';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
@@ -18,11 +19,20 @@ export function AccountProvider({ session, children }: PropsWithChildren<{ sessi
   const [account, setAccount] = useState<Account | Error>();
 
   useEffect(() => {
-    const opening = openAccount({ services, session, transport, onUnauthorized: endSession });
-    opening.then(setAccount, (cause: unknown) =>
-      setAccount(new Error('The database of the account failed to open.', { cause })),
-    );
-    return () => void opening.then((openedAccount) => openedAccount.close());
+    const onUnauthorized = (code: string) =>
+      endSession(session, code === 'account_deleted' ? 'deleted' : 'expired');
+    const opening = databaseFileMutex
+      .runExclusive(() => openAccount({ services, session, transport, onUnauthorized }))
+      .catch(
+        (cause: unknown) => new Error('The database of the account failed to open.', { cause }),
+      );
+    void opening.then(setAccount);
+
+    return () =>
+      void databaseFileMutex.runExclusive(async () => {
+        const openedAccount = await opening;
+        if (!(openedAccount instanceof Error)) await openedAccount.close();
+      });
   }, [services, session, transport, endSession]);
 
   if (account instanceof Error) throw account;

@@ -14,6 +14,7 @@ import { createQueryClient, refreshQueries } from './queryClient';
 /** The resources of the signed-in account. */
 export interface Account {
   email: string;
+  isPasswordless: boolean;
   api: ApiClient;
   database: Database;
   queryClient: QueryClient;
@@ -51,5 +52,6 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     await database.close();
   }
 
-  return { email: session.email, api, database, queryClient, syncScheduler, close };
+  const { email, isPasswordless = false } = session;
+  return { email, isPasswordless, api, database, queryClient, syncScheduler, close };
 }

@@ -14,8 +14,8 @@ declare module 'i18next' {
 }
 
 /** Returns the first of the device's preferred languages that the app has. */
-export function getDeviceLanguage(): Language {
-  const preferred = getLocales().flatMap(({ languageCode }) =>
+export function getDeviceLanguage(locales = getLocales()): Language {
+  const preferred = locales.flatMap(({ languageCode }) =>
     LANGUAGES.filter((language) => language === languageCode),
   );
   return preferred[0] ?? 'en';

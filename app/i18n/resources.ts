@@ -5,6 +5,7 @@ import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
 import * as legal from './messages/legal';
+import * as profile from './messages/profile';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
@@ -25,6 +26,7 @@ export function getMessages(language: Language) {
     home: home[language],
     learn: learn[language],
     legal: legal[language],
+    profile: profile[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],

@@ -1,4 +1,8 @@
+import { PasswordCodeScreen } from '@/app/screens/auth/PasswordCodeScreen';
+import { PasswordResetScreen } from '@/app/screens/auth/PasswordResetScreen';
 import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { PartnerAccessScreen } from '@/app/screens/profile/PartnerAccessScreen';
+import { PasswordChangeScreen } from '@/app/screens/profile/PasswordChangeScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
@@ -16,6 +20,10 @@ export function SignedInNavigator() {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+        <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+        <Stack.Screen name="PasswordCode" component={PasswordCodeScreen} />
+        <Stack.Screen name="PartnerAccess" component={PartnerAccessScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />

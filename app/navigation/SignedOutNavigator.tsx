@@ -1,3 +1,5 @@
+import { PasswordCodeScreen } from '@/app/screens/auth/PasswordCodeScreen';
+import { PasswordResetScreen } from '@/app/screens/auth/PasswordResetScreen';
 import { SignInScreen } from '@/app/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/app/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/app/screens/auth/WelcomeScreen';
@@ -14,6 +16,8 @@ export function SignedOutNavigator() {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+        <Stack.Screen name="PasswordCode" component={PasswordCodeScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
       </Stack.Navigator>

@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter } from 'axios';
 
+import { type AppleSignIn, createAppleSignIn } from './appleSignIn';
 import { type Billing, unavailableBilling } from './billing';
 import { type DateTimePicker, nativeDateTimePicker } from './dateTimePicker';
 import { type Documents, nativeDocuments } from './documents';
@@ -9,6 +10,8 @@ import { nativeSqlite, type Sqlite } from './sqlite';
 /** What the app takes from outside, so that an entry point or a test can pass a fake. */
 export interface Services {
   apiUrl: string;
+  /** Null where Apple sign-in is not configured. */
+  appleSignIn: AppleSignIn | null;
   billing: Billing;
   dateTimePicker: DateTimePicker;
   documents: Documents;
@@ -20,6 +23,7 @@ export interface Services {
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appleSignIn: createAppleSignIn(apiUrl, process.env.EXPO_PUBLIC_APPLE_CLIENT_ID),
     billing: unavailableBilling,
     dateTimePicker: nativeDateTimePicker,
     documents: nativeDocuments,

@@ -59,3 +59,25 @@ class Entitlement(models.Model):
 
     def __str__(self) -> str:
         return f"{self.source} until {self.expires_at}"
+
+
+class PasswordResetCode(models.Model):
+    """The account's latest e-mailed code. Using the code deletes the row."""
+
+    user = models.OneToOneField(User, primary_key=True, on_delete=models.CASCADE)
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"code valid until {self.expires_at}"
+
+
+class AppleIdentity(models.Model):
+    # The `sub` claim of Apple's identity token.
+    subject = models.CharField(primary_key=True, max_length=255)
+    user = models.OneToOneField(User, on_delete=models.CASCADE)
+    # Issued by Apple, and stored only to be revoked when the account is deleted.
+    refresh_token = models.TextField()
+
+    def __str__(self) -> str:
+        return self.subject

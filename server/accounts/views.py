@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from accounts.deletion import delete_account
 from accounts.entitlements import get_entitlement
 from accounts.models import User
 from accounts.serializers import (
@@ -18,13 +19,24 @@ from accounts.serializers import (
     SignUpSerializer,
     TokenPairSerializer,
 )
+from accounts.sign_in_limits import (
+    CredentialsThrottle,
+    clear_password_attempts,
+    count_password_attempt,
+)
 from accounts.tokens import issue_tokens, refresh_access_token, revoke_refresh_token
 from core.errors import ApiError
-from core.serializers import ERROR_RESPONSES
+from core.serializers import ERROR_RESPONSES, ErrorSerializer
 from core.views import PublicView, validate_body
 
 
-class SignUpView(PublicView):
+class CredentialsView(PublicView):
+    """A public endpoint that checks a secret, hashes a password or sends an e-mail."""
+
+    throttle_classes = [CredentialsThrottle]
+
+
+class SignUpView(CredentialsView):
     @extend_schema(
         request=SignUpSerializer, responses={201: TokenPairSerializer, **ERROR_RESPONSES}
     )
@@ -41,19 +53,22 @@ class SignUpView(PublicView):
         return Response(issue_tokens(user), status.HTTP_201_CREATED)
 
 
-class SignInView(PublicView):
+class SignInView(CredentialsView):
     @extend_schema(
         request=CredentialsSerializer, responses={200: TokenPairSerializer, **ERROR_RESPONSES}
     )
     def post(self, request: Request) -> Response:
         """Exchange an e-mail address and a password for tokens."""
-        user = authenticate(**validate_body(request, CredentialsSerializer))
+        credentials = validate_body(request, CredentialsSerializer)
+        count_password_attempt(request, credentials["email"])
+        user = authenticate(**credentials)
         if user is None:
             raise ApiError(
                 "invalid_credentials",
                 "email or password is incorrect.",
                 status.HTTP_401_UNAUTHORIZED,
             )
+        clear_password_attempts(request, user.email)
         return Response(issue_tokens(user))
 
 
@@ -82,3 +97,9 @@ class AccountView(APIView):
         user = cast(User, request.user)
         account = {"email": user.email, "entitlement": get_entitlement(user)}
         return Response(AccountSerializer(account).data)
+
+    @extend_schema(responses={204: None, 503: ErrorSerializer, **ERROR_RESPONSES})
+    def delete(self, request: Request) -> Response:
+        """Delete the account with all its rows and stored files."""
+        delete_account(cast(User, request.user))
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -34,6 +34,7 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
+    "core",
     "accounts",
     "children",
     "routines",
@@ -45,6 +46,8 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "core.middleware.limit_request_size",
+    "core.middleware.format_django_errors",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -89,7 +92,10 @@ REST_FRAMEWORK: dict[str, Any] = {
         "rest_framework_simplejwt.authentication.JWTAuthentication",
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJsonParser"],
+    "DEFAULT_THROTTLE_CLASSES": ["core.throttles.AccountThrottle"],
+    # An error message may quote a lone surrogate, which only an escape sequence can encode.
+    "UNICODE_JSON": False,
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.errors.handle_exception",
@@ -98,7 +104,37 @@ REST_FRAMEWORK: dict[str, Any] = {
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=730),
+    # A password change invalidates all access tokens at once.
+    "CHECK_REVOKE_TOKEN": True,
 }
+
+DATA_UPLOAD_MAX_MEMORY_SIZE = 4 * 1024 * 1024
+
+# The number of reverse proxies in front of the server that append to X-Forwarded-For.
+TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", 1)
+
+# (request count, window) by scope.
+RATE_LIMITS = {
+    "account": (600, timedelta(minutes=1)),
+    "address": (600, timedelta(minutes=1)),
+    "credentials_by_address": (100, timedelta(minutes=15)),
+    "password_by_email_and_address": (20, timedelta(minutes=15)),
+    # Higher than one address can reach, so that one address cannot lock an account.
+    "password_by_email": (120, timedelta(hours=1)),
+    "reset_codes_by_hour": (5, timedelta(hours=1)),
+    "reset_codes_by_day": (10, timedelta(days=1)),
+    # The window is also the lifetime of a reset code.
+    "reset_attempts": (5, timedelta(minutes=15)),
+}
+
+# Apple sign-in is disabled while APPLE_CLIENT_ID is empty.
+APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", "")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", "")
+APPLE_KEY_ID = env.str("APPLE_KEY_ID", "")
+APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", "", multiline=True)
+APPLE_REDIRECT_URI = env.str("APPLE_REDIRECT_URI", "")
+APPLE_AUTH_URL = "https://appleid.apple.com/auth"
+APPLE_GATEWAY = "accounts.apple_gateway.AppleGateway"
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Moonstep API",

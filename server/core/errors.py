@@ -3,6 +3,9 @@
 from collections.abc import Iterator
 from typing import Any
 
+from django.contrib.auth import get_user_model
+from django.core.exceptions import PermissionDenied
+from django.http import Http404
 from rest_framework import exceptions, status
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
@@ -59,7 +62,19 @@ def build_error_body(error: exceptions.APIException) -> dict[str, Any]:
     return {"code": error.default_code, "message": str(error.default_detail)}
 
 
+def convert_django_error(error: Exception) -> Exception:
+    if isinstance(error, Http404):
+        return exceptions.NotFound()
+    if isinstance(error, PermissionDenied):
+        return exceptions.PermissionDenied()
+    if isinstance(error, get_user_model().DoesNotExist):
+        # Another request deleted the account after this one was authenticated.
+        return exceptions.AuthenticationFailed()
+    return error
+
+
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
+    error = convert_django_error(error)
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):
         response.data = build_error_body(error)

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django.db import DatabaseError, connection
@@ -6,10 +7,12 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
+from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from core.errors import ApiError
 from core.serializers import ErrorSerializer, HealthSerializer
+from core.throttles import AddressThrottle
 
 
 def validate_body(request: Request, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
@@ -24,9 +27,12 @@ class PublicView(APIView):
 
     authentication_classes = []
     permission_classes = []
+    throttle_classes: Sequence[type[BaseThrottle]] = [AddressThrottle]
 
 
 class HealthView(PublicView):
+    throttle_classes = []
+
     @extend_schema(responses={200: HealthSerializer, 503: ErrorSerializer})
     def get(self, request: Request) -> Response:
         """Report whether the process can reach PostgreSQL."""

@@ -1,7 +1,13 @@
 """Development settings: fakes in place of outside services, and no required variable."""
 
 from config.base_settings import *  # noqa: F403
-from config.base_settings import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+from config.base_settings import (
+    INSTALLED_APPS,
+    MIDDLEWARE,
+    RATE_LIMITS,
+    build_database_settings,
+    env,
+)
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-signs-no-real-token"
@@ -15,6 +21,16 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 ROOT_URLCONF = "dev.urls"
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+TRUSTED_PROXY_COUNT = 0
+# Tests and benchmarks send all their requests from one address, and many from one account.
+RATE_LIMITS = RATE_LIMITS | {
+    scope: (1_000_000, RATE_LIMITS[scope][1])
+    for scope in ["account", "address", "credentials_by_address"]
+}
+
+APPLE_CLIENT_ID = "app.moonstep.dev.signin"
+APPLE_GATEWAY = "dev.fake_apple.FakeAppleGateway"
 
 EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
 # Tasks run in the server's process, because the locmem outbox lives in the process that sends.

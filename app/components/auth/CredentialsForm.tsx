@@ -1,77 +1,75 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/app/api/errors';
 import { Button } from '@/app/components/ui/Button';
-import { Card } from '@/app/components/ui/Card';
-import { ErrorText } from '@/app/components/ui/ErrorText';
-import { Header } from '@/app/components/ui/Header';
-import { Intro } from '@/app/components/ui/Intro';
 import { PasswordField } from '@/app/components/ui/PasswordField';
-import { Screen } from '@/app/components/ui/Screen';
-import { TextField } from '@/app/components/ui/TextField';
+import { Text } from '@/app/components/ui/Text';
 import { useSession } from '@/app/context/SessionContext';
 import { signInSchema, signUpSchema } from '@/app/domain/credentials';
-import { useErrorMessages } from '@/app/hooks/useErrorMessages';
+import { useRequestSubmit } from '@/app/hooks/useRequestSubmit';
+
+import { EmailField } from './AuthFields';
+import { AuthFormLayout } from './AuthFormLayout';
+import { LegalLinks } from './LegalLinks';
 
 export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
   const { t } = useTranslation();
-  const { publicApi, startSession } = useSession();
-  const { describeRequestError } = useErrorMessages();
+  const navigation = useNavigation();
+  const { publicApi, expiredEmail, startSession } = useSession();
   const isSignUp = mode === 'signUp';
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: isSignUp ? '' : (expiredEmail ?? ''), password: '' },
   });
 
-  const submitForm = handleSubmit(async (credentials) => {
-    try {
-      const tokens = await publicApi.post(isSignUp ? '/auth/signup' : '/auth/signin', credentials);
-      await startSession({ ...tokens, email: credentials.email });
-    } catch (error) {
-      const passwordError = error instanceof ApiError && error.fieldErrors.password?.[0];
-      if (passwordError) setError('password', { message: passwordError });
-      else setError('root', { message: describeRequestError(error) });
-    }
+  const submitForm = useRequestSubmit(form, async (credentials) => {
+    const tokens = await publicApi.post(isSignUp ? '/auth/signup' : '/auth/signin', credentials);
+    await startSession({ ...tokens, email: credentials.email });
   });
 
   return (
-    <Screen
-      header={<Header />}
-      footer={
-        <Button
-          label={t(`auth.${mode}.submit`)}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }
+    <AuthFormLayout
+      title={t(`auth.${mode}.title`)}
+      message={t(`auth.${mode}.message`)}
+      submitLabel={t(`auth.${mode}.submit`)}
+      isSubmitting={form.formState.isSubmitting}
+      errorMessage={form.formState.errors.root?.message}
+      onSubmit={submitForm}
     >
-      <Intro title={t(`auth.${mode}.title`)} message={t(`auth.${mode}.message`)} />
-      <Card>
-        <TextField
-          control={control}
-          name="email"
-          label={t('auth.email')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        hint={isSignUp ? t('auth.passwordHint') : undefined}
+        autoComplete={isSignUp ? 'new-password' : 'current-password'}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      {isSignUp ? (
+        <>
+          <Text variant="caption" tone="secondary" className="-mb-1 mt-2 text-center">
+            {t('auth.agreement')}
+          </Text>
+          <LegalLinks />
+        </>
+      ) : (
+        <Button
+          variant="plain"
+          size="compact"
+          className="-mb-1.5"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
         />
-        <PasswordField
-          control={control}
-          name="password"
-          label={t('auth.password')}
-          hint={isSignUp ? t('auth.passwordHint') : undefined}
-          autoComplete={isSignUp ? 'new-password' : 'current-password'}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
-        />
-        <ErrorText message={formState.errors.root?.message} />
-      </Card>
-    </Screen>
+      )}
+    </AuthFormLayout>
   );
 }

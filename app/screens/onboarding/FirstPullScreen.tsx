@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { SignOutSheet } from '@/app/components/profile/SignOutSheet';
 import { Button } from '@/app/components/ui/Button';
 import { EmptyState } from '@/app/components/ui/EmptyState';
 import { Screen } from '@/app/components/ui/Screen';
@@ -13,6 +15,7 @@ export function FirstPullScreen() {
   const { t } = useTranslation();
   const { syncScheduler } = useAccount();
   const hasFailed = useHasSyncFailed();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const state = hasFailed ? 'firstPullFailed' : 'firstPull';
   return (
     <Screen>
@@ -23,8 +26,15 @@ export function FirstPullScreen() {
           ) : (
             <ActivityIndicator aria-hidden color={colors.primary} />
           )}
+          <Button
+            variant="plain"
+            size="compact"
+            label={t('auth.signOut')}
+            onPress={() => setIsSigningOut(true)}
+          />
         </EmptyState>
       </View>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { BackHandler, View } from 'react-native';
 
 import { BedtimeField, BirthDateField, NameField } from '@/app/components/children/ChildFields';
 import { SlideIndicator } from '@/app/components/onboarding/SlideIndicator';
+import { SignOutSheet } from '@/app/components/profile/SignOutSheet';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { IconButton } from '@/app/components/ui/IconButton';
@@ -33,6 +34,7 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const saveChild = useSaveRecord('child');
   const [childId] = useState(randomUUID);
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const [slideIndex, setSlideIndex] = useSetting(SLIDE_INDEX);
   const [draft, setDraft] = useSetting(DRAFT);
   const { control, handleSubmit, subscribe, trigger } = useForm({
@@ -88,7 +90,11 @@ export function OnboardingScreen() {
             )}
           </View>
           <SlideIndicator slideIndex={slideIndex} slideCount={SLIDES.length} />
-          <View className="w-11" />
+          <IconButton
+            icon="logout"
+            label={t('auth.signOut')}
+            onPress={() => setIsSigningOut(true)}
+          />
         </View>
       }
       footer={
@@ -105,6 +111,7 @@ export function OnboardingScreen() {
         {slide === 'birthDate' && <BirthDateField control={control} />}
         {slide === 'targetBedtime' && <BedtimeField control={control} />}
       </Card>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </Screen>
   );
 }
