@@ -26,6 +26,15 @@ export function useQueuedOpCount(): number | undefined {
   return useDatabaseQuery({ key: ['queuedOpCount'], tables: [syncOps], read: countOps });
 }
 
+/** `offline` means that nothing is queued, but other devices' changes may be missing. */
+export function useSyncStatus(): 'synced' | 'queued' | 'offline' | undefined {
+  const queuedOpCount = useQueuedOpCount();
+  const hasFailed = useHasSyncFailed();
+  if (queuedOpCount === undefined) return undefined;
+  if (queuedOpCount > 0) return 'queued';
+  return hasFailed ? 'offline' : 'synced';
+}
+
 export function useRejections() {
   return useDatabaseQuery({ key: ['rejections'], tables: [rejections], read: listRejections });
 }

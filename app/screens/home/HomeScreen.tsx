@@ -3,6 +3,7 @@ import { Greeting } from '@/app/components/home/Greeting';
 import { TonightCard } from '@/app/components/routines/TonightCard';
 import { LastNightCard } from '@/app/components/sleep/LastNightCard';
 import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
+import { SyncStatus } from '@/app/components/sync/SyncStatus';
 import { Screen } from '@/app/components/ui/Screen';
 import { useSelectedChild } from '@/app/context/SelectedChildContext';
 import { useTonightRoutine } from '@/app/hooks/useRoutines';
@@ -18,6 +19,7 @@ export function HomeScreen() {
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <SyncStatus />
         </>
       )}
     </Screen>
