@@ -34,6 +34,7 @@ export function createFakeServices(): Services {
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
     documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },
     httpAdapter: createFakeAdapter(() => null),
+    openWebSocket: () => ({ send: jest.fn(), close: jest.fn() }),
     secureStore: createMemorySecureStore(),
     sqlite: createMemorySqlite(),
   };

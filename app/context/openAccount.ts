@@ -5,6 +5,7 @@ import { ApiClient, type Transport } from '@/app/api/client';
 import { getUserId, type Session } from '@/app/api/sessionStore';
 import { Database } from '@/app/db/database';
 import type { Services } from '@/app/services/services';
+import { startLiveUpdates } from '@/app/sync/liveUpdates';
 import { synchronize } from '@/app/sync/synchronize';
 import { SyncScheduler } from '@/app/sync/syncScheduler';
 import { addSyncTriggers } from '@/app/sync/syncTriggers';
@@ -42,10 +43,12 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   database.addCommitListener((tableNames) => refreshQueries(queryClient, tableNames));
   const removeSyncTriggers = addSyncTriggers(database, syncScheduler.requestSync);
+  const stopLiveUpdates = startLiveUpdates(services, api, database, syncScheduler);
   syncScheduler.requestSync();
 
   async function close(): Promise<void> {
     removeSyncTriggers();
+    stopLiveUpdates();
     syncScheduler.stop();
     queryClient.clear();
     await database.close();

@@ -1,9 +1,8 @@
-import { asc, count, ne } from 'drizzle-orm';
-import { randomUUID } from 'expo-crypto';
+import { asc, count, ne, sql } from 'drizzle-orm';
 
 import type { EntityName } from '@/app/domain/records';
 
-import { isInList, replaceRows } from './bulk';
+import { isInList } from './bulk';
 import type { Executor } from './database';
 import { syncOps } from './schema/sync';
 
@@ -19,12 +18,17 @@ export function buildDeleteOp(entity: EntityName, recordId: string, updatedAt: s
   return { entity, recordId, op: 'delete', payload: { updatedAt } };
 }
 
-export function enqueueOps(db: Executor, ops: NewOp[], now: Date): Promise<void> {
-  const queuedAt = now.toISOString();
-  return replaceRows(
-    db,
-    syncOps,
-    ops.map((op) => ({ ...op, id: randomUUID(), queuedAt })),
+/** A version 4 UUID from SQLite, which spares an import one native call for each op. */
+const RANDOM_UUID = sql`printf('%08x-%04x-4%03x-%04x-%012x', random() & 0xffffffff,
+  random() & 0xffff, random() & 0xfff, random() & 0x3fff | 0x8000, random() & 0xffffffffffff)`;
+
+export async function enqueueOps(db: Executor, ops: NewOp[], now: Date): Promise<void> {
+  if (ops.length === 0) return;
+  await db.run(
+    sql`insert into ${syncOps} (id, entity, recordId, op, payload, queuedAt)
+      select ${RANDOM_UUID}, value ->> 'entity', value ->> 'recordId', value ->> 'op',
+        value ->> 'payload', ${now.toISOString()}
+      from json_each(${JSON.stringify(ops)})`,
   );
 }
 

@@ -1,6 +1,6 @@
 /** Storage of synced records and tombstones. Nothing here queues an op. */
 
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { EntityName, Instant, RecordsByEntity } from '@/app/domain/records';
 
@@ -38,12 +38,16 @@ function matchTombstones(entity: EntityName, recordIds: string[]) {
   return and(eq(tombstones.entity, entity), isInList(tombstones.recordId, recordIds));
 }
 
+/** Returns the records in the order in which they were last stored. */
 export async function listAllRecords<E extends EntityName>(
   db: Executor,
   entity: E,
 ): Promise<RecordsByEntity[E][]> {
   const table = RECORD_TABLES[entity as EntityName];
-  return (await db.select().from(table)) as RecordsByEntity[E][];
+  return (await db
+    .select()
+    .from(table)
+    .orderBy(sql`rowid`)) as RecordsByEntity[E][];
 }
 
 export function listTombstones(db: Executor): Promise<Tombstone[]> {

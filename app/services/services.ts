@@ -5,6 +5,7 @@ import { type DateTimePicker, nativeDateTimePicker } from './dateTimePicker';
 import { type Documents, nativeDocuments } from './documents';
 import { nativeSecureStore, type SecureStore } from './secureStore';
 import { nativeSqlite, type Sqlite } from './sqlite';
+import { openNativeWebSocket, type OpenWebSocket } from './webSocket';
 
 /** What the app takes from outside, so that an entry point or a test can pass a fake. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   dateTimePicker: DateTimePicker;
   documents: Documents;
   httpAdapter: AxiosAdapter;
+  openWebSocket: OpenWebSocket;
   secureStore: SecureStore;
   sqlite: Sqlite;
 }
@@ -24,6 +26,7 @@ export function createNativeServices(apiUrl: string): Services {
     dateTimePicker: nativeDateTimePicker,
     documents: nativeDocuments,
     httpAdapter: axios.getAdapter('xhr'),
+    openWebSocket: openNativeWebSocket,
     secureStore: nativeSecureStore,
     sqlite: nativeSqlite,
   };

@@ -16,10 +16,18 @@ function isBatchRefused(error: unknown): error is ApiError {
   return error instanceof ApiError && (error.status === 400 || error.status === 413);
 }
 
+function hasEpochChanged(epoch: string | null, response: Schemas['SyncResponse']): boolean {
+  return epoch !== null && epoch !== response.epoch;
+}
+
 async function sendBatch(api: ApiClient, { epoch, cursor }: SyncState, batch: RecordOp[]) {
   const ops = batch.map(({ sequence, ...op }) => op as Schemas['OpRequest']);
   const response = await api.post('/sync', { epoch, cursor, ops });
   if (!Array.isArray(response.results)) throw new NetworkError('The response has no results.');
+  // Without this check, a server that skips ops would receive them again in an endless loop.
+  if (!hasEpochChanged(epoch, response) && response.results.length < ops.length) {
+    throw new NetworkError(`${ops.length} ops got ${response.results.length} results.`);
+  }
   return response;
 }
 
@@ -30,7 +38,7 @@ async function applyResponse(
   response: Schemas['SyncResponse'],
 ): Promise<void> {
   const { epoch, cursor, hasMore } = response;
-  if (state.epoch !== null && state.epoch !== epoch) await requeueRecords(db, new Date());
+  if (hasEpochChanged(state.epoch, response)) await requeueRecords(db, new Date());
   await applyResults(db, batch, response.results);
   await applyChanges(db, response.changes);
   await saveAccountState(db, response);
@@ -45,7 +53,7 @@ async function dropRefusedOp(db: Executor, op: RecordOp, error: ApiError): Promi
   await updateSyncState(db, { cursor: 0 });
 }
 
-/** Pushes the queue and pulls changes until both are exhausted. A rejection keeps the queue. */
+/** Pushes the queue and pulls changes until both are exhausted. A failure keeps the queue. */
 export async function syncRecords(database: Database, api: ApiClient): Promise<void> {
   let batchSize = MAX_BATCH_SIZE;
   let hasMore = true;

@@ -1,11 +1,4 @@
-const BASE_DELAY_MS = 1000;
-const MAX_DELAY_MS = 60_000;
-
-/** Exponential backoff; the jitter keeps devices from retrying together after an outage. */
-export function getBackoffDelayMs(failureCount: number): number {
-  const delayMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** (failureCount - 1));
-  return delayMs * (0.5 + Math.random() / 2);
-}
+import { getBackoffDelayMs } from './backoff';
 
 /** Runs `runSync` on request, never concurrently, and retries it with backoff. */
 export class SyncScheduler {
@@ -13,6 +6,7 @@ export class SyncScheduler {
   private isRequested = false;
   private isStopped = false;
   private failureCount = 0;
+  private latestAttempt = Promise.resolve();
   private retryTimeout: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<() => void>();
 
@@ -29,8 +23,13 @@ export class SyncScheduler {
   /** Syncs now, or directly after the sync in progress. */
   readonly requestSync = (): void => {
     this.isRequested = true;
-    if (!this.isRunning && !this.isStopped) void this.runAttempt();
+    if (!this.isRunning && !this.isStopped) this.latestAttempt = this.runAttempt();
   };
+
+  /** Resolves when the attempt in progress, if any, has succeeded or failed. */
+  waitForAttempt(): Promise<void> {
+    return this.latestAttempt;
+  }
 
   stop(): void {
     this.isStopped = true;

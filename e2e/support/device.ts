@@ -36,6 +36,8 @@ export class Device {
   /** The bundle stays available offline, as it does on a phone. */
   async setOffline(isOffline: boolean): Promise<void> {
     const context = this.page.context();
+    // A page from `route.fulfill` counts as public, and needs this to call a loopback server.
+    await context.grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
     await context.route(`${PREVIEW_URL}/**`, (route) => {
       const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
       return route.fulfill({

@@ -25,6 +25,12 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     return database
 
 
+def build_channel_layers(redis_url: str) -> dict[str, Any]:
+    # The pub/sub layer, unlike the default Redis layer, survives idle periods and restarts.
+    backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
+    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [redis_url]}}}
+
+
 INSTALLED_APPS = [
     "django.contrib.admin",
     "django.contrib.auth",
@@ -82,6 +88,8 @@ AUTH_PASSWORD_VALIDATORS = [
 TIME_ZONE = "UTC"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
+SYNC_PAGE_SIZE = 1000
+
 STATIC_URL = "static/"
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -91,6 +99,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    # An error may quote a lone surrogate from the request, which has no UTF-8 encoding.
+    "UNICODE_JSON": False,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.errors.handle_exception",
 }

@@ -1,12 +1,32 @@
 """Production settings. A missing required environment variable fails at start-up."""
 
 from config.base_settings import *  # noqa: F403
-from config.base_settings import BASE_DIR, build_database_settings, env
+from config.base_settings import BASE_DIR, build_channel_layers, build_database_settings, env
 
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
 CELERY_BROKER_URL = env.str("REDIS_URL")
+CHANNEL_LAYERS = build_channel_layers(env.str("REDIS_URL"))
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "core.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": env.str("LOG_LEVEL", "WARNING")},
+    # These loggers come with handlers of their own, which would bypass the formatter.
+    "loggers": {
+        name: {"handlers": [], "level": "NOTSET", "propagate": True}
+        for name in ["django", "uvicorn", "gunicorn.error"]
+    },
+}
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 STATIC_ROOT = BASE_DIR / "var" / "static"
 

@@ -1,7 +1,13 @@
 """Development settings: fakes in place of outside services, and no required variable."""
 
 from config.base_settings import *  # noqa: F403
-from config.base_settings import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+from config.base_settings import (
+    INSTALLED_APPS,
+    MIDDLEWARE,
+    build_channel_layers,
+    build_database_settings,
+    env,
+)
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-signs-no-real-token"
@@ -10,6 +16,10 @@ ALLOWED_HOSTS = ["*"]
 
 DATABASE_URL = env.str("DATABASE_URL", "postgres://localhost:5432/moonstep")
 DATABASES = {"default": build_database_settings(DATABASE_URL)}
+
+REDIS_URL = env.str("REDIS_URL", "")
+IN_PROCESS_CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = build_channel_layers(REDIS_URL) if REDIS_URL else IN_PROCESS_CHANNEL_LAYERS
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -29,3 +29,7 @@ class OpHeaderSerializer(serializers.Serializer[Any]):
     recordId = serializers.UUIDField()
     op = serializers.ChoiceField(["upsert", "delete"])
     payload = serializers.DictField()
+
+
+class SocketTicketSerializer(serializers.Serializer[Any]):
+    ticket = serializers.CharField()

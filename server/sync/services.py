@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from django.conf import settings
 from django.db import transaction
 
 from accounts.models import User
@@ -8,8 +9,6 @@ from accounts.services import lock_account
 from sync.account_state import build_account_state
 from sync.pull import load_changes
 from sync.push import push_ops
-
-MAX_CHANGE_COUNT = 1000
 
 
 def synchronize_account(
@@ -26,7 +25,7 @@ def synchronize_account(
     with transaction.atomic():
         locked_user = lock_account(user)
         results = push_ops(locked_user, ops)
-        next_cursor = min(cursor + MAX_CHANGE_COUNT, locked_user.revision)
+        next_cursor = min(cursor + settings.SYNC_PAGE_SIZE, locked_user.revision)
         response = build_response(locked_user, next_cursor) | {"results": results}
         if next_cursor != cursor:
             response["changes"] = load_changes(locked_user, cursor, next_cursor)
