@@ -20,8 +20,9 @@ test('acceptance 11: offline changes survive a restart and reach a second device
   await device.pressControl(t('routines.addStep'));
   await device.pressControl(t('routines.catalog.cuddle'));
   await device.pressControl(t('routines.save'));
-  await expect(device.getText(/^3 steps/)).toBeVisible();
+  await expect(device.getControl(t('routines.save'))).toBeHidden();
   await device.launchApp();
+  await expect(device.getText(/^3 steps/)).toBeVisible();
   await expect(device.getText('10 h 05 min')).toBeVisible();
   await expect(device.getText('Saved on this phone')).toBeVisible();
 

@@ -32,7 +32,10 @@ def apply_delete(locked_user: User, entity: Entity, op: Op) -> Outcome:
     if record is not None:
         record.delete()
     [revision] = increment_revision(locked_user)
-    Tombstone.objects.update_or_create(
-        **key, defaults={"updated_at": deleted_at, "revision": revision}
+    Tombstone.objects.bulk_create(
+        [Tombstone(**key, updated_at=deleted_at, revision=revision)],
+        update_conflicts=True,
+        unique_fields=list(key),
+        update_fields=["updated_at", "revision"],
     )
     return APPLIED

@@ -14,12 +14,22 @@ from sync.models import Tombstone
 Change = dict[str, Any]
 
 
-def load_changes(user: User, after_revision: int, last_revision: int) -> list[Change]:
-    """Return the changes in the range, by revision. One revision numbers at most one change."""
+def load_changes(
+    user: User, after_revision: int, last_revision: int, pushed_entity_names: list[Any]
+) -> list[Change]:
+    """Return the changes in the range, by revision.
+
+    One revision numbers at most one change, so the search ends when every revision has its
+    change. It starts with `pushed_entity_names`, whose writes usually fill the range.
+    """
     condition = Q(user=user, revision__gt=after_revision, revision__lte=last_revision)
-    changes_by_revision = load_deletes(condition)
-    for entity in ENTITIES.values():
-        changes_by_revision |= load_upserts(entity, condition)
+    changes_by_revision: dict[int, Change] = {}
+    for name in sorted(ENTITIES, key=lambda name: name not in pushed_entity_names):
+        changes_by_revision |= load_upserts(ENTITIES[name], condition)
+        if len(changes_by_revision) == last_revision - after_revision:
+            break
+    else:
+        changes_by_revision |= load_deletes(condition)
     return [changes_by_revision[revision] for revision in sorted(changes_by_revision)]
 
 
@@ -28,15 +38,17 @@ def load_current_versions(
 ) -> dict[tuple[str, str], Change]:
     """Return the stored record or tombstone for each `(entity, recordId)` that has one."""
     record_ids = {record_id for _, record_id in record_keys}
-    changes = list(load_deletes(Q(user=user, record_id__in=record_ids)).values())
+    changes: list[Change] = []
     for entity_name in {entity_name for entity_name, _ in record_keys}:
         changes += load_upserts(ENTITIES[entity_name], Q(user=user, id__in=record_ids)).values()
+    if not record_keys <= {(change["entity"], change["recordId"]) for change in changes}:
+        changes += load_deletes(Q(user=user, record_id__in=record_ids)).values()
     return {(change["entity"], change["recordId"]): change for change in changes}
 
 
 def load_upserts(entity: Entity, condition: Q) -> dict[int, Change]:
     rows = list(entity.model.objects.filter(condition).values())
-    if entity.model is Routine:
+    if rows and entity.model is Routine:
         steps_by_routine_id = load_steps([row["id"] for row in rows])
         for row in rows:
             row["steps"] = steps_by_routine_id[row["id"]]

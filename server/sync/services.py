@@ -28,7 +28,8 @@ def synchronize_account(
         next_cursor = min(cursor + settings.SYNC_PAGE_SIZE, locked_user.revision)
         response = build_response(locked_user, next_cursor) | {"results": results}
         if next_cursor != cursor:
-            response["changes"] = load_changes(locked_user, cursor, next_cursor)
+            entity_names = [op.get("entity") for op in ops]
+            response["changes"] = load_changes(locked_user, cursor, next_cursor, entity_names)
             response |= build_account_state(locked_user)
         return response
 

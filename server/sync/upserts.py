@@ -1,7 +1,11 @@
 """Applies consecutive upserts of one entity with a constant number of queries."""
 
+from datetime import datetime
+from functools import cached_property
 from typing import Any
 from uuid import UUID
+
+from django.db.models import QuerySet
 
 from accounts.models import User
 from accounts.services import increment_revision
@@ -45,25 +49,42 @@ class UpsertBatch:
         self.stored_records: dict[UUID, Any] = entity.model.objects.in_bulk(record_ids)
         self.accepted_records: dict[UUID, Any] = {}
         self.steps_by_routine_id: dict[UUID, list[dict[str, Any]]] = {}
-        self.tombstones = Tombstone.objects.filter(user=locked_user, entity=entity.name)
-        self.deletion_times = dict(
-            self.tombstones.filter(record_id__in=record_ids).values_list("record_id", "updated_at")
-        )
-        self.child_ids = set(
-            Child.objects.filter(user=locked_user, id__in=collect_ids(ops, "child_id")).values_list(
-                "id", flat=True
-            )
-        )
-        self.foreign_ids = {
+        self.ops = ops
+
+    # Each lookup below costs a query, so it runs only if an op needs it.
+
+    @cached_property
+    def deletion_times(self) -> dict[UUID, datetime]:
+        if self.entity.is_immutable:
+            return {}
+        tombstones = self.filter_tombstones([op.record_id for op in self.ops])
+        return dict(tombstones.values_list("record_id", "updated_at"))
+
+    @cached_property
+    def child_ids(self) -> set[UUID]:
+        return set(Child.objects.filter(user=self.user).values_list("id", flat=True))
+
+    @cached_property
+    def foreign_ids(self) -> dict[str, set[UUID]]:
+        """By attribute, the referenced ids that belong to another account."""
+        return {
             attribute: set(
-                model.objects.filter(id__in=collect_ids(ops, attribute))
-                .exclude(user=locked_user)
+                model.objects.filter(id__in=referenced_ids)
+                .exclude(user=self.user)
                 .values_list("id", flat=True)
             )
-            for attribute, model in entity.weak_references.items()
+            for attribute, model in self.entity.weak_references.items()
+            if (referenced_ids := collect_ids(self.ops, attribute))
         }
-        if entity.model is StarEvent:
-            self.star_ledger = StarLedger(locked_user, collect_ids(ops, "reversed_event_id"))
+
+    @cached_property
+    def star_ledger(self) -> StarLedger:
+        return StarLedger(self.user, collect_ids(self.ops, "reversed_event_id"))
+
+    def filter_tombstones(self, record_ids: list[UUID]) -> QuerySet[Tombstone]:
+        return Tombstone.objects.filter(
+            user=self.user, entity=self.entity.name, record_id__in=record_ids
+        )
 
     def add_op(self, op: Op) -> str:
         current = self.accepted_records.get(op.record_id) or self.stored_records.get(op.record_id)
@@ -131,6 +152,12 @@ class UpsertBatch:
             unique_fields=["id"],
             update_fields={field.name for field in model._meta.concrete_fields} - PRESERVED_FIELDS,
         )
-        replace_steps(self.steps_by_routine_id)
-        revived_ids = self.deletion_times.keys() & self.accepted_records.keys()
-        self.tombstones.filter(record_id__in=revived_ids).delete()
+        if self.steps_by_routine_id:
+            replace_steps(self.steps_by_routine_id)
+        revived_ids = [
+            row.id
+            for row in records
+            if row.id not in self.stored_records and row.id in self.deletion_times
+        ]
+        if revived_ids:
+            self.filter_tombstones(revived_ids).delete()

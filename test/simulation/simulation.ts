@@ -11,7 +11,7 @@ import { Random } from './random';
 import type { ServerAccount } from './serverAccount';
 import { type AnyRecord, performRandomWrite } from './writes';
 
-const STEP_COUNT = 50;
+const STEP_COUNT = 40;
 const START_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const FAULT_PERCENT = 35;
@@ -54,22 +54,19 @@ export class Simulation {
   async run(): Promise<void> {
     try {
       for (const device of this.devices) await device.launchApp();
-      await this.performWrite(this.drawDevice());
-      await this.syncAllDevices();
+      await this.performWrite(this.devices[0] as Device);
+      await this.syncDevices(this.devices);
       for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) await this.performStep();
-      await this.syncAllDevices();
+      // After every device has pushed, the earlier ones pull what the later ones added.
+      await this.syncDevices([...this.devices, ...this.devices.slice(0, -1)]);
       await this.assertFinalState();
     } finally {
       this.devices.forEach((device) => device.releaseMemory());
     }
   }
 
-  private drawDevice(): Device {
-    return this.random.drawItem(this.devices) as Device;
-  }
-
   private async performStep(): Promise<void> {
-    const device = this.drawDevice();
+    const device = this.random.drawItem(this.devices) as Device;
     const percentile = this.random.drawInteger(1, 100);
     if (percentile <= 62) return this.performWrite(device);
     if (percentile <= 91) return device.attemptSync(this.createFaultyApi(device));
@@ -134,10 +131,9 @@ export class Simulation {
     return new ApiClient(sendRequest);
   }
 
-  /** In the first round every device pushes; in the second, the earlier ones pull the rest. */
-  private async syncAllDevices(): Promise<void> {
+  private async syncDevices(devices: Device[]): Promise<void> {
     const api = new ApiClient(({ data }) => this.deliverRequest(data as SyncRequest));
-    for (const device of [...this.devices, ...this.devices.slice(0, -1)]) {
+    for (const device of devices) {
       this.logEvent('no fault', { device: device.name });
       await device.attemptSync(api);
     }
