@@ -25,6 +25,9 @@ export type StackRoutes = {
   // Sleep
   NightForm: { night?: string };
 
+  // Learn
+  Article: { slug: string };
+
   // Store and course
   Store: undefined;
 };

@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "routines",
     "sleep",
     "stars",
+    "content",
     "sync",
 ]
 

@@ -8,4 +8,5 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("sync.urls")),
+    path("", include("content.urls")),
 ]
