@@ -6,6 +6,8 @@ from django.core.exceptions import ValidationError
 from django.core.validators import MinValueValidator
 from django.db import models
 
+from content.markdown import validate_markdown
+
 LANGUAGES = ["en", "de"]
 MIN_OPTION_COUNT = 2
 MAX_OPTION_COUNT = 5
@@ -49,12 +51,16 @@ class Article(ContentItem):
     position = models.PositiveSmallIntegerField(default=1, help_text="The order within the topic.")
     summary_en = models.CharField("summary (English)", max_length=160, blank=True)
     summary_de = models.CharField("summary (German)", max_length=160, blank=True)
-    body_en = models.TextField("body (English)", max_length=20_000, blank=True)
-    body_de = models.TextField("body (German)", max_length=20_000, blank=True)
+    body_en = models.TextField(
+        "body (English)", max_length=20_000, blank=True, validators=[validate_markdown]
+    )
+    body_de = models.TextField(
+        "body (German)", max_length=20_000, blank=True, validators=[validate_markdown]
+    )
     # The catalog version of the last publication or withdrawal; 0 for a draft.
     version = models.PositiveIntegerField(default=0, editable=False)
     # The API payloads of the last publication, one per language.
-    snapshot = models.JSONField(default=list, editable=False)
+    snapshot = models.JSONField(default=list, blank=True, editable=False)
 
 
 class CatalogVersion(models.Model):

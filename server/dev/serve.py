@@ -1,4 +1,4 @@
-"""Creates and migrates the database that DATABASE_URL names, and starts the dev server.
+"""Creates, migrates and fills the database that DATABASE_URL names, and starts the dev server.
 
 This is a script and not a management command, because a command's system checks wait for the
 connection pool, which hides why PostgreSQL is unreachable.
@@ -32,6 +32,8 @@ def prepare_database() -> None:
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL: {cause}")
     django.setup()
     call_command("migrate", verbosity=0)
+    call_command("load_content", verbosity=0)
+    call_command("create_test_editor")
 
 
 def start_server() -> None:
