@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { Course } from '@/app/domain/course';
 import type { Entitlement } from '@/app/domain/entitlement';
 
 import type { Executor } from './database';
@@ -7,9 +8,10 @@ import { accountState } from './schema/account';
 
 interface AccountState {
   entitlement: Entitlement;
+  course: Course | null;
 }
 
-const STATE_KEYS: (keyof AccountState)[] = ['entitlement'];
+const STATE_KEYS: (keyof AccountState)[] = ['entitlement', 'course'];
 
 export async function getAccountState<Key extends keyof AccountState>(
   db: Executor,

@@ -21,3 +21,9 @@ def get_entitlement(user: User) -> EntitlementState:
     if entitlement.expires_at <= timezone.now():
         return EntitlementState("basic", "none", entitlement.expires_at)
     return EntitlementState("pro", entitlement.source, entitlement.expires_at)
+
+
+def set_entitlement(user: User, source: Entitlement.Source, expires_at: datetime) -> None:
+    Entitlement.objects.update_or_create(
+        user=user, defaults={"source": source, "expires_at": expires_at}
+    )

@@ -40,6 +40,8 @@ INSTALLED_APPS = [
     "sleep",
     "stars",
     "content",
+    "course",
+    "billing",
     "sync",
 ]
 
@@ -111,3 +113,12 @@ SPECTACULAR_SETTINGS = {
 }
 
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "enqueue-due-deliveries": {"task": "course.tasks.enqueue_due_deliveries", "schedule": 30},
+}
+
+# The course is described as certified only if COURSE_PROVIDER and COURSE_ID are both set.
+COURSE_PROVIDER = env.str("COURSE_PROVIDER", "")
+COURSE_ID = env.str("COURSE_ID", "")
+# Printed on a certificate whose receipt states no price, such as "79.00 EUR".
+COURSE_FEE = env.str("COURSE_FEE", "")

@@ -8,6 +8,28 @@ ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
 CELERY_BROKER_URL = env.str("REDIS_URL")
 
+EMAIL_HOST = env.str("EMAIL_HOST")
+EMAIL_PORT = env.int("EMAIL_PORT", 587)
+EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", "")
+EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", "")
+EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", True)
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+# Holds the certificates. The web processes and the Celery workers must share it.
+MEDIA_ROOT = env.str("MEDIA_ROOT")
+
+RECEIPT_VERIFIERS = {
+    "app_store": "billing.app_store.AppStoreVerifier",
+    "google_play": "billing.google_play.GooglePlayVerifier",
+}
+APP_STORE_BUNDLE_ID = env.str("APP_STORE_BUNDLE_ID", "")
+APP_STORE_ROOT_CERTIFICATE_FILE = env.str("APP_STORE_ROOT_CERTIFICATE_FILE", "")
+APP_STORE_ENVIRONMENTS = env.list("APP_STORE_ENVIRONMENTS", default=["Production"])
+GOOGLE_PLAY_API_URL = "https://androidpublisher.googleapis.com"
+GOOGLE_PLAY_PACKAGE_NAME = env.str("GOOGLE_PLAY_PACKAGE_NAME", "")
+GOOGLE_PLAY_SERVICE_ACCOUNT_FILE = env.str("GOOGLE_PLAY_SERVICE_ACCOUNT_FILE", "")
+
 STATIC_ROOT = BASE_DIR / "var" / "static"
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")

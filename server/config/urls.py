@@ -7,6 +7,8 @@ urlpatterns = [
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("course.urls")),
+    path("", include("billing.urls")),
     path("", include("sync.urls")),
     path("", include("content.urls")),
 ]

@@ -1,7 +1,7 @@
 """Development settings: fakes in place of outside services, and no required variable."""
 
 from config.base_settings import *  # noqa: F403
-from config.base_settings import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+from config.base_settings import BASE_DIR, INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-signs-no-real-token"
@@ -19,3 +19,15 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
 # Tasks run in the server's process, because the locmem outbox lives in the process that sends.
 CELERY_TASK_ALWAYS_EAGER = True
+DEFAULT_FROM_EMAIL = "Moonstep <hello@moonstep.test>"
+
+MEDIA_ROOT = BASE_DIR / "var" / "media"
+
+RECEIPT_VERIFIERS = {"dev": "dev.fake_verifier.FakeVerifier"}
+# Neither real store is configured. Tests point these at their own fakes.
+APP_STORE_BUNDLE_ID = ""
+APP_STORE_ROOT_CERTIFICATE_FILE = ""
+APP_STORE_ENVIRONMENTS = ["Production"]
+GOOGLE_PLAY_API_URL = ""
+GOOGLE_PLAY_PACKAGE_NAME = ""
+GOOGLE_PLAY_SERVICE_ACCOUNT_FILE = ""

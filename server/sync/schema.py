@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from accounts.serializers import EntitlementSerializer
 from core.serializers import InstantField, SyncedPayloadSerializer
+from course.serializers import CourseSerializer
 from sync.entities import ENTITIES
 from sync.serializers import MAX_OP_COUNT
 
@@ -65,3 +66,4 @@ class SyncResponseSerializer(serializers.Serializer[Any]):
     cursor = serializers.IntegerField()
     hasMore = serializers.BooleanField()
     entitlement = EntitlementSerializer(required=False)
+    course = CourseSerializer(required=False, allow_null=True)

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from accounts.models import User
 from accounts.services import lock_account
+from course.services import update_credits
 from sync.account_state import build_account_state
 from sync.pull import load_changes
 from sync.push import push_ops
@@ -26,6 +27,8 @@ def synchronize_account(
     with transaction.atomic():
         locked_user = lock_account(user)
         results = push_ops(locked_user, ops)
+        if ops:
+            update_credits(locked_user)
         next_cursor = min(cursor + MAX_CHANGE_COUNT, locked_user.revision)
         response = build_response(locked_user, next_cursor) | {"results": results}
         if next_cursor != cursor:
