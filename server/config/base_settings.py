@@ -25,6 +25,12 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     return database
 
 
+def build_channel_layers(redis_url: str) -> dict[str, Any]:
+    # The pub/sub layer, unlike the default Redis layer, survives idle periods and restarts.
+    backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
+    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [redis_url]}}}
+
+
 INSTALLED_APPS = [
     "django.contrib.admin",
     "django.contrib.auth",
@@ -40,6 +46,9 @@ INSTALLED_APPS = [
     "routines",
     "sleep",
     "stars",
+    "content",
+    "course",
+    "billing",
     "sync",
 ]
 
@@ -85,6 +94,8 @@ AUTH_PASSWORD_VALIDATORS = [
 TIME_ZONE = "UTC"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
+SYNC_PAGE_SIZE = 1000
+
 STATIC_URL = "static/"
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -94,9 +105,9 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJsonParser"],
     "DEFAULT_THROTTLE_CLASSES": ["core.throttles.AccountThrottle"],
-    # An error message may quote a lone surrogate, which only an escape sequence can encode.
-    "UNICODE_JSON": False,
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    # An error may quote a lone surrogate from the request, which has no UTF-8 encoding.
+    "UNICODE_JSON": False,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.errors.handle_exception",
 }
@@ -146,3 +157,12 @@ SPECTACULAR_SETTINGS = {
 }
 
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "enqueue-due-deliveries": {"task": "course.tasks.enqueue_due_deliveries", "schedule": 30},
+}
+
+# The course is described as certified only if COURSE_PROVIDER and COURSE_ID are both set.
+COURSE_PROVIDER = env.str("COURSE_PROVIDER", "")
+COURSE_ID = env.str("COURSE_ID", "")
+# Printed on a certificate whose receipt states no price, such as "79.00 EUR".
+COURSE_FEE = env.str("COURSE_FEE", "")

@@ -2,9 +2,11 @@
 
 from config.base_settings import *  # noqa: F403
 from config.base_settings import (
+    BASE_DIR,
     INSTALLED_APPS,
     MIDDLEWARE,
     RATE_LIMITS,
+    build_channel_layers,
     build_database_settings,
     env,
 )
@@ -16,6 +18,10 @@ ALLOWED_HOSTS = ["*"]
 
 DATABASE_URL = env.str("DATABASE_URL", "postgres://localhost:5432/moonstep")
 DATABASES = {"default": build_database_settings(DATABASE_URL)}
+
+REDIS_URL = env.str("REDIS_URL", "")
+IN_PROCESS_CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = build_channel_layers(REDIS_URL) if REDIS_URL else IN_PROCESS_CHANNEL_LAYERS
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
@@ -35,3 +41,15 @@ APPLE_GATEWAY = "dev.fake_apple.FakeAppleGateway"
 EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
 # Tasks run in the server's process, because the locmem outbox lives in the process that sends.
 CELERY_TASK_ALWAYS_EAGER = True
+DEFAULT_FROM_EMAIL = "Moonstep <hello@moonstep.test>"
+
+MEDIA_ROOT = BASE_DIR / "var" / "media"
+
+RECEIPT_VERIFIERS = {"dev": "dev.fake_verifier.FakeVerifier"}
+# Neither real store is configured. Tests point these at their own fakes.
+APP_STORE_BUNDLE_ID = ""
+APP_STORE_ROOT_CERTIFICATE_FILE = ""
+APP_STORE_ENVIRONMENTS = ["Production"]
+GOOGLE_PLAY_API_URL = ""
+GOOGLE_PLAY_PACKAGE_NAME = ""
+GOOGLE_PLAY_SERVICE_ACCOUNT_FILE = ""

@@ -1,15 +1,15 @@
 from typing import Any
 from uuid import UUID
 
+from django.conf import settings
 from django.db import transaction
 
 from accounts.models import User
 from accounts.services import lock_account
+from course.services import update_credits
 from sync.account_state import build_account_state
 from sync.pull import load_changes
 from sync.push import push_ops
-
-MAX_CHANGE_COUNT = 1000
 
 
 def synchronize_account(
@@ -26,10 +26,13 @@ def synchronize_account(
     with transaction.atomic():
         locked_user = lock_account(user)
         results = push_ops(locked_user, ops)
-        next_cursor = min(cursor + MAX_CHANGE_COUNT, locked_user.revision)
+        if ops:
+            update_credits(locked_user)
+        next_cursor = min(cursor + settings.SYNC_PAGE_SIZE, locked_user.revision)
         response = build_response(locked_user, next_cursor) | {"results": results}
         if next_cursor != cursor:
-            response["changes"] = load_changes(locked_user, cursor, next_cursor)
+            entity_names = [op.get("entity") for op in ops]
+            response["changes"] = load_changes(locked_user, cursor, next_cursor, entity_names)
             response |= build_account_state(locked_user)
         return response
 
