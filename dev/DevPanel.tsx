@@ -4,8 +4,9 @@ import { Row } from '@/app/components/ui/Row';
 import { Sheet } from '@/app/components/ui/Sheet';
 import { Text } from '@/app/components/ui/Text';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 
+import { devServices } from './devServices';
 import { fakeBilling, type PurchaseOutcome, setPurchaseOutcome } from './fakes/billing';
 import { storeTestSession, TEST_LOGINS } from './testLogins';
 
@@ -50,6 +51,13 @@ export function DevPanel({ onSessionStored, onClose }: DevPanelProps) {
           />
         ))}
       </View>
+      <Text variant="overline" tone="secondary" className="mt-3">
+        E-mail
+      </Text>
+      <Row
+        title="Open the mailbox"
+        onPress={() => Linking.openURL(`${devServices.apiUrl}/dev/mailbox`)}
+      />
     </Sheet>
   );
 }

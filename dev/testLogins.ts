@@ -10,6 +10,9 @@ export const TEST_LOGINS = {
   empty: 'Empty Basic account',
   'pro-family': 'Pro family with 90 days of history',
   'expired-pro-family': 'Family whose Pro has expired',
+  'active-course': 'Course in progress',
+  'completed-course': 'Completed course',
+  'expired-course': 'Expired course with 6 of 10 routines',
 };
 
 /** Stores the session of a test login. The dev server creates the account on first use. */

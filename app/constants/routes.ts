@@ -32,7 +32,9 @@ export type StackRoutes = {
   Article: { slug: string };
 
   // Store and course
-  Store: undefined;
+  Store: { plan: 'course' } | undefined;
+  Course: undefined;
+  CertificateForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,4 +1,8 @@
+import { z } from 'zod';
+
+import { emailSchema } from './credentials';
 import type { Instant, IsoDate } from './records';
+import { createTextSchema } from './text';
 import { toIsoDate } from './time';
 
 export const COURSE_DAY_COUNT = 90;
@@ -6,6 +10,14 @@ export const REQUIRED_QUIZ_COUNT = 7;
 export const REQUIRED_ROUTINE_COUNT = 10;
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 14 * MS_PER_DAY;
+
+export const certificateRecipientSchema = z.object({
+  name: createTextSchema(100),
+  email: emailSchema,
+});
+
+export type CertificateRecipient = z.infer<typeof certificateRecipientSchema>;
 
 /** One purchase of the course, with the counters that the server has confirmed. */
 export interface Enrollment {
@@ -51,4 +63,20 @@ export function countRemainingWork(course: Enrollment) {
 
 export function hasRoutineCreditToday(course: Enrollment, now: Date): boolean {
   return course.lastRoutineDay === toIsoDate(now);
+}
+
+/** Work done offline before the deadline counts if it reaches the server by this time. */
+export function getGracePeriodEnd(course: Enrollment): Date {
+  return new Date(Date.parse(course.deadline) + GRACE_PERIOD_MS);
+}
+
+/** Home shows a course until its grace period ends, and an unrequested certificate indefinitely. */
+export function isCourseShownOnHome(course: Enrollment, now: Date): boolean {
+  if (course.status === 'completed') return course.certificateRequestedAt === null;
+  return now < getGracePeriodEnd(course);
+}
+
+/** Returns the enrollment that the certificate calls refer to, or null if none is completed. */
+export function getCompletedEnrollment(course: Course): Enrollment | null {
+  return course.status === 'completed' ? course : course.earlierCompletion;
 }

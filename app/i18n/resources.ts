@@ -1,6 +1,7 @@
 import * as auth from './messages/auth';
 import * as children from './messages/children';
 import * as common from './messages/common';
+import * as course from './messages/course';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
@@ -21,6 +22,7 @@ export function getMessages(language: Language) {
     auth: auth[language],
     children: children[language],
     common: common[language],
+    course: course[language],
     errors: errors[language],
     home: home[language],
     learn: learn[language],

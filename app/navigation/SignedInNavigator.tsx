@@ -1,4 +1,7 @@
+import { useRenewalCheck } from '@/app/hooks/useRenewalCheck';
 import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { CertificateFormScreen } from '@/app/screens/course/CertificateFormScreen';
+import { CourseScreen } from '@/app/screens/course/CourseScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
@@ -11,6 +14,7 @@ import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 export function SignedInNavigator() {
+  useRenewalCheck();
   return (
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -22,6 +26,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="Run" component={RunScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
+        <Stack.Screen name="Course" component={CourseScreen} />
+        <Stack.Screen name="CertificateForm" component={CertificateFormScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

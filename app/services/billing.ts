@@ -23,7 +23,9 @@ export interface Billing {
   /** Resolves to an empty list where purchases are unavailable. */
   getProducts(): Promise<Product[]>;
   purchase(productId: ProductId): Promise<PurchaseResult>;
+  /** Resolves to the latest receipt of each purchase. It runs at launch, so it shows no prompt. */
   restore(): Promise<Receipt[]>;
+  /** The store's own view, which only tells the app when to send receipts. It grants nothing. */
   currentEntitlement(): Promise<Entitlement | null>;
 }
 

@@ -1,9 +1,12 @@
 import type { ApiClient } from '@/app/api/client';
 import type { Database } from '@/app/db/database';
 
+import { syncReceipts } from './syncReceipts';
 import { syncRecords } from './syncRecords';
 
 /** Runs every phase of one sync, in order. A rejection makes the scheduler retry all of them. */
 export async function synchronize(database: Database, api: ApiClient): Promise<void> {
   await syncRecords(database, api);
+  // Last, so that an unavailable store delays no other phase.
+  await syncReceipts(database, api);
 }

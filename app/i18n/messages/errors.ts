@@ -7,6 +7,9 @@ export const en = {
   not_found: 'It refers to something that no longer exists.',
   child_not_found: 'That child’s profile was deleted on another device.',
   not_enough_stars: 'Not enough stars: they were already spent on another device.',
+  course_not_completed: 'The certificate is ready once you have completed the course.',
+  certificate_already_requested: 'The certificate was already requested. You can resend it.',
+  resend_limit_reached: 'The certificate was resent three times. You can still open the PDF.',
 };
 
 export const de: typeof en = {
@@ -18,4 +21,9 @@ export const de: typeof en = {
   not_found: 'Die Änderung bezieht sich auf etwas, das es nicht mehr gibt.',
   child_not_found: 'Das Profil dieses Kindes wurde auf einem anderen Gerät gelöscht.',
   not_enough_stars: 'Nicht genug Sterne: Sie wurden schon auf einem anderen Gerät eingelöst.',
+  course_not_completed: 'Die Bescheinigung gibt es, sobald du den Kurs abgeschlossen hast.',
+  certificate_already_requested:
+    'Die Bescheinigung wurde schon angefordert. Du kannst sie erneut senden.',
+  resend_limit_reached:
+    'Die Bescheinigung wurde dreimal erneut gesendet. Das PDF kannst du weiter öffnen.',
 };

@@ -12,6 +12,7 @@ export const en = {
   onsetBeforeBedtime: 'Falling asleep can’t be before bedtime.',
   wakeBeforeOnset: 'Waking up can’t be before falling asleep.',
   wakeInFuture: 'That wake time is still in the future.',
+  unprintable_name: 'Some characters can’t be printed. Spell your name as on your insurance card.',
 };
 
 export const de: typeof en = {
@@ -28,4 +29,6 @@ export const de: typeof en = {
   onsetBeforeBedtime: 'Das Einschlafen kann nicht vor dem Zubettgehen liegen.',
   wakeBeforeOnset: 'Das Aufwachen kann nicht vor dem Einschlafen liegen.',
   wakeInFuture: 'Diese Aufwachzeit liegt noch in der Zukunft.',
+  unprintable_name:
+    'Einige Zeichen sind nicht druckbar. Schreib deinen Namen wie auf deiner Versichertenkarte.',
 };

@@ -1,4 +1,5 @@
 import { ChildHeader } from '@/app/components/children/ChildHeader';
+import { CourseProgressCard } from '@/app/components/course/CourseProgressCard';
 import { Greeting } from '@/app/components/home/Greeting';
 import { TonightCard } from '@/app/components/routines/TonightCard';
 import { LastNightCard } from '@/app/components/sleep/LastNightCard';
@@ -18,6 +19,7 @@ export function HomeScreen() {
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <CourseProgressCard />
         </>
       )}
     </Screen>

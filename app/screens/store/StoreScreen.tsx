@@ -1,36 +1,33 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { OutcomeSheet } from '@/app/components/store/OutcomeSheet';
+import { PurchaseSuccess } from '@/app/components/store/PurchaseSuccess';
+import { StoreContent } from '@/app/components/store/StoreContent';
+import type { ScreenProps } from '@/app/constants/routes';
+import { useCourse } from '@/app/hooks/useCourse';
+import { useEntitlement } from '@/app/hooks/useEntitlement';
+import { useHasPendingReceipt, useStoreActions } from '@/app/hooks/useStore';
 
-import { Card } from '@/app/components/ui/Card';
-import { Header } from '@/app/components/ui/Header';
-import { IconDisc } from '@/app/components/ui/IconDisc';
-import { Intro } from '@/app/components/ui/Intro';
-import { Screen } from '@/app/components/ui/Screen';
-import { Text } from '@/app/components/ui/Text';
-import { colors } from '@/app/constants/theme';
+export function StoreScreen({ route }: ScreenProps<'Store'>) {
+  const { action, outcome, isBusy, runAction, clearOutcome } = useStoreActions();
+  const hasPendingReceipt = useHasPendingReceipt();
+  const { isPro } = useEntitlement();
+  const course = useCourse();
 
-const PERKS = [
-  { key: 'play', icon: 'play', color: colors.accent1 },
-  { key: 'analysis', icon: 'chart-bar', color: colors.accent2 },
-  { key: 'stars', icon: 'star', color: colors.primary },
-  { key: 'articles', icon: 'book-open-variant', color: colors.accent3 },
-] as const;
+  const isConfirmed = outcome === 'purchased' || outcome === 'restored';
+  const isGranted = action === 'course' ? course?.status === 'active' : isPro;
+  const isConfirmedBySync = outcome === 'unconfirmed' && !hasPendingReceipt && isGranted;
+  if (action && (isConfirmed || isConfirmedBySync)) return <PurchaseSuccess action={action} />;
 
-export function StoreScreen() {
-  const { t } = useTranslation();
   return (
-    <Screen header={<Header dismissal="close" />}>
-      <Intro title={t('store.title')} />
-      <Card>
-        {PERKS.map(({ key, icon, color }) => (
-          <View key={key} className="flex-row items-center gap-3">
-            <IconDisc icon={icon} color={color} size={30} />
-            <Text variant="label" className="flex-1 text-[16px]">
-              {t(`store.perks.${key}`)}
-            </Text>
-          </View>
-        ))}
-      </Card>
-    </Screen>
+    <>
+      <StoreContent
+        initialPlanId={route.params?.plan}
+        isBusy={isBusy}
+        isAwaitingConfirmation={hasPendingReceipt && !isBusy}
+        onAction={runAction}
+      />
+      {outcome && !isConfirmed && outcome !== 'unconfirmed' && (
+        <OutcomeSheet outcome={outcome} onClose={clearOutcome} />
+      )}
+    </>
   );
 }
