@@ -25,6 +25,9 @@ export type StackRoutes = {
   // Sleep
   NightForm: { night?: string };
 
+  // Stars and reminders
+  Reminders: undefined;
+
   // Store and course
   Store: undefined;
 };
