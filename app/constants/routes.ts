@@ -20,7 +20,10 @@ export type StackRoutes = {
 
   // Routines
   RoutineEditor: { routineId?: string };
+  Routines: undefined;
   Run: undefined;
+  RunHistory: undefined;
+  Timer: undefined;
 
   // Sleep
   NightForm: { night?: string };

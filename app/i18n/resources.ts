@@ -3,6 +3,7 @@ import * as children from './messages/children';
 import * as common from './messages/common';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
+import * as icons from './messages/icons';
 import * as learn from './messages/learn';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
@@ -22,6 +23,7 @@ export function getMessages(language: Language) {
     common: common[language],
     errors: errors[language],
     home: home[language],
+    icons: icons[language],
     learn: learn[language],
     routines: routines[language],
     run: run[language],
