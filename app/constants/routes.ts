@@ -25,6 +25,10 @@ export type StackRoutes = {
   // Sleep
   NightForm: { night?: string };
 
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
+
   // Store and course
   Store: undefined;
 };

@@ -1,3 +1,5 @@
+import { BoardScreen } from '@/app/screens/documents/BoardScreen';
+import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
@@ -15,6 +17,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />
+        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="SleepData" component={SleepDataScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
