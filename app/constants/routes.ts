@@ -20,13 +20,19 @@ export type StackRoutes = {
 
   // Routines
   RoutineEditor: { routineId?: string };
+  Routines: undefined;
   Run: undefined;
+  RunHistory: undefined;
+  Timer: undefined;
 
   // Sleep
   NightForm: { night?: string };
 
   // Stars and reminders
   Reminders: undefined;
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
 
   // Store and course
   Store: undefined;
