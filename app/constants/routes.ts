@@ -29,6 +29,10 @@ export type StackRoutes = {
   NightForm: { night?: string };
 
   // Stars and reminders
+  StarPlan: undefined;
+  StarTaskForm: { taskId?: string };
+  RewardForm: { rewardId?: string };
+  StarHistory: undefined;
   Reminders: undefined;
   // Documents
   Board: { routineId: string };

@@ -32,10 +32,14 @@ export interface StarPlan {
   rewards: Reward[];
 }
 
-/** One `awardId` yields the same event id for a task, so a repeated award is stored once. */
+/** Returns the id of one record among those of an action, so that a repeated action adds none. */
+export function deriveRecordId(actionId: string, key: string): string {
+  return uuidv5(key, actionId);
+}
+
 export function buildAward(awardId: string, task: StarTask, now: Date): Draft<StarEvent> {
   return {
-    id: uuidv5(task.id, awardId),
+    id: deriveRecordId(awardId, task.id),
     childId: task.childId,
     delta: task.stars,
     reason: task.title,

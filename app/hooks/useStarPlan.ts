@@ -1,3 +1,4 @@
+import { saveRecords } from '@/app/db/localWrites';
 import { rewards, starEvents, starTasks } from '@/app/db/schema/records';
 import {
   appendStarEvent,
@@ -5,7 +6,7 @@ import {
   getStarPlan,
   listLatestStarEvents,
 } from '@/app/db/starRepository';
-import type { Reward, StarEvent, StarTask } from '@/app/domain/records';
+import type { Draft, Reward, StarEvent, StarTask } from '@/app/domain/records';
 import { buildAward, buildRedemption, buildUndo, toStarHistory } from '@/app/domain/stars';
 
 import { useDatabaseMutation } from './useDatabaseMutation';
@@ -25,6 +26,16 @@ export function useIsStarPlanActive(childId: string): boolean {
   const { isPro } = useEntitlement();
   const taskCount = useStarPlan(childId)?.tasks.length ?? 0;
   return isPro && taskCount > 0;
+}
+
+export function useSaveStarPlan() {
+  return useDatabaseMutation(
+    async (db, plan: { tasks: Draft<StarTask>[]; rewards: Draft<Reward>[] }) => {
+      const now = new Date();
+      await saveRecords(db, 'starTask', plan.tasks, now);
+      await saveRecords(db, 'reward', plan.rewards, now);
+    },
+  );
 }
 
 export function useStarBalance(childId: string) {

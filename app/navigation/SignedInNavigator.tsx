@@ -3,6 +3,10 @@ import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
+import { RewardFormScreen } from '@/app/screens/stars/RewardFormScreen';
+import { StarHistoryScreen } from '@/app/screens/stars/StarHistoryScreen';
+import { StarPlanScreen } from '@/app/screens/stars/StarPlanScreen';
+import { StarTaskFormScreen } from '@/app/screens/stars/StarTaskFormScreen';
 import { StoreScreen } from '@/app/screens/store/StoreScreen';
 
 import { Stack, STACK_OPTIONS } from './stack';
@@ -19,6 +23,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="NightForm" component={NightFormScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="SleepData" component={SleepDataScreen} />
+        <Stack.Screen name="RewardForm" component={RewardFormScreen} />
+        <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
+        <Stack.Screen name="StarPlan" component={StarPlanScreen} />
+        <Stack.Screen name="StarTaskForm" component={StarTaskFormScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>

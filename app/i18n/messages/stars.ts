@@ -1,6 +1,4 @@
 export const en = {
-  count_one: '{{count}} star',
-  count_other: '{{count}} stars',
   itemLabel_one: '{{title}}, {{count}} star',
   itemLabel_other: '{{title}}, {{count}} stars',
   balance_one: '{{name}} has {{count}} star',
@@ -64,8 +62,7 @@ export const en = {
   deletion: {
     title: 'Delete “{{title}}”?',
     message: 'The stars and their history stay as they are.',
-    missingTitle: 'This has been deleted',
-    missingMessage: 'It was removed from the star plan on another device.',
+    onOtherDevice: 'This was deleted on another device. Saving adds it to the plan again.',
   },
   suggestions: {
     finishedRoutine: 'Finished my routine',
@@ -104,8 +101,6 @@ export const en = {
 };
 
 export const de: typeof en = {
-  count_one: '{{count}} Stern',
-  count_other: '{{count}} Sterne',
   itemLabel_one: '{{title}}, {{count}} Stern',
   itemLabel_other: '{{title}}, {{count}} Sterne',
   balance_one: '{{name}} hat {{count}} Stern',
@@ -170,8 +165,7 @@ export const de: typeof en = {
   deletion: {
     title: '„{{title}}“ löschen?',
     message: 'Die Sterne und ihr Verlauf bleiben, wie sie sind.',
-    missingTitle: 'Das wurde gelöscht',
-    missingMessage: 'Es wurde auf einem anderen Gerät aus dem Sterneplan entfernt.',
+    onOtherDevice: 'Das wurde auf einem anderen Gerät gelöscht. Speichern legt es neu an.',
   },
   suggestions: {
     finishedRoutine: 'Routine geschafft',

@@ -1,17 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ChildHeader } from '@/app/components/children/ChildHeader';
+import { StarPlanOverview } from '@/app/components/stars/StarPlanOverview';
+import { StarPlanSetup } from '@/app/components/stars/StarPlanSetup';
 import { ProTeaser } from '@/app/components/store/ProTeaser';
+import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
+import { IconButton } from '@/app/components/ui/IconButton';
 import { Screen } from '@/app/components/ui/Screen';
-import { Text } from '@/app/components/ui/Text';
+import { useSelectedChild } from '@/app/context/SelectedChildContext';
+import { useEntitlement } from '@/app/hooks/useEntitlement';
+import { useStarBalance, useStarPlan } from '@/app/hooks/useStarPlan';
 
 export function StarsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { child } = useSelectedChild();
+  const { isPro } = useEntitlement();
+  const plan = useStarPlan(child.id);
+  const balance = useStarBalance(child.id);
+  if (!plan || balance === undefined) return <Screen header={<ChildHeader />} />;
+
+  const isEmpty = plan.tasks.length === 0 && plan.rewards.length === 0 && balance === 0;
+  if (isEmpty && isPro) return <StarPlanSetup key={child.id} child={child} />;
+  if (isEmpty) {
+    return (
+      <Screen header={<ChildHeader />}>
+        <ProTeaser
+          icon="star"
+          title={t('stars.locked.title')}
+          message={t('stars.locked.message')}
+        />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen>
-      <Text role="heading" variant="title">
-        {t('common.tabs.Stars')}
-      </Text>
-      <ProTeaser icon="star" title={t('stars.locked.title')} message={t('stars.locked.message')} />
+    <Screen
+      header={
+        <ChildHeader>
+          <IconButton
+            icon="history"
+            label={t('stars.history.title')}
+            onPress={() => navigation.navigate('StarHistory')}
+          />
+        </ChildHeader>
+      }
+    >
+      <RejectionNotice />
+      <StarPlanOverview key={child.id} name={child.name} plan={plan} balance={balance} />
     </Screen>
   );
 }
