@@ -1,6 +1,6 @@
 /** `key` names the title under `stars.suggestions` in the messages. */
 export const TASK_SUGGESTIONS = [
-  { key: 'finishedRoutine', icon: 'weather-night', starCount: 2 },
+  { key: 'finishedRoutine', icon: 'moon-waning-crescent', starCount: 2 },
   { key: 'pyjamas', icon: 'tshirt-crew', starCount: 1 },
   { key: 'brushedTeeth', icon: 'tooth', starCount: 1 },
   { key: 'stayedInBed', icon: 'bed', starCount: 3 },
