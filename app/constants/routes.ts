@@ -15,6 +15,9 @@ export type StackRoutes = {
   SignIn: undefined;
   SignUp: undefined;
   Onboarding: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  ChildForm: { childId?: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
@@ -37,6 +40,8 @@ export type StackRoutes = {
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
+  // Learn
+  Article: { slug: string };
 
   // Store and course
   Store: undefined;

@@ -5,6 +5,7 @@ import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as icons from './messages/icons';
 import * as learn from './messages/learn';
+import * as legal from './messages/legal';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
@@ -25,6 +26,7 @@ export function getMessages(language: Language) {
     home: home[language],
     icons: icons[language],
     learn: learn[language],
+    legal: legal[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],

@@ -1,5 +1,8 @@
 import { BoardScreen } from '@/app/screens/documents/BoardScreen';
 import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
+import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
+import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
@@ -18,6 +21,9 @@ export function SignedInNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />
