@@ -20,6 +20,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.moonstep',
+    // Without it, Android 12 and later deliver a timer's notification late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
@@ -28,6 +30,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BACKGROUND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

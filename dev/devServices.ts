@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { browserDateTimePicker } from './browser/dateTimePicker';
 import { browserDocuments } from './browser/documents';
+import { browserNotifications } from './browser/notifications';
 import { browserSecureStore } from './browser/secureStore';
 import { fakeBilling } from './fakes/billing';
 
@@ -22,6 +23,7 @@ function getApiUrl(): string {
 const browserServices: Partial<Services> = {
   dateTimePicker: browserDateTimePicker,
   documents: browserDocuments,
+  notifications: browserNotifications,
   secureStore: browserSecureStore,
 };
 

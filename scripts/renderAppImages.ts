@@ -1,4 +1,4 @@
-/** Renders the app icon and the splash image in assets/ from the mascot. */
+/** Renders the app icon, the splash image and the notification icon in assets/. */
 
 import { chromium } from '@playwright/test';
 
@@ -15,6 +15,11 @@ const IMAGES = [
   { path: 'assets/splash.png', background: 'none', mascotPercent: 96 },
 ];
 
+// Android draws only the alpha channel of a notification icon.
+const CRESCENT_SVG = `<svg viewBox="0 0 24 24" style="display:block">
+  <path fill="#fff" d="M10.5 2.5a9.7 9.7 0 1 0 11 11 8 8 0 0 1-11-11Z" />
+</svg>`;
+
 async function renderImages(): Promise<void> {
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
@@ -26,6 +31,9 @@ async function renderImages(): Promise<void> {
     );
     await page.screenshot({ path, omitBackground: background === 'none' });
   }
+  await page.setViewportSize({ width: 96, height: 96 });
+  await page.setContent(`<body style="margin:0">${CRESCENT_SVG}</body>`);
+  await page.screenshot({ path: 'assets/notification-icon.png', omitBackground: true });
   await browser.close();
 }
 

@@ -7,6 +7,7 @@ import type { SecureStore } from '@/app/services/secureStore';
 import type { Services } from '@/app/services/services';
 
 import { createFakeAdapter } from './fakeHttp';
+import { FakeNotifications } from './fakeNotifications';
 import { createMemorySqlite } from './memorySqlite';
 
 function FakePicker({ mode, value, onChange }: PickerOptions) {
@@ -34,6 +35,7 @@ export function createFakeServices(): Services {
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
     documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },
     httpAdapter: createFakeAdapter(() => null),
+    notifications: new FakeNotifications(),
     secureStore: createMemorySecureStore(),
     sqlite: createMemorySqlite(),
   };

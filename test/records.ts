@@ -6,11 +6,13 @@ import { type CatalogKey, STEP_CATALOG } from '@/app/constants/stepCatalog';
 import { deriveSleepEntryId, type NightClockTimes, resolveNight } from '@/app/domain/nights';
 import type {
   Child,
+  Reward,
   Routine,
   RoutineRun,
   RoutineStep,
   SleepEntry,
   StarEvent,
+  StarTask,
 } from '@/app/domain/records';
 
 export const CHILD_ID = '6f1f8f5e-3c0a-4c56-9d0e-2a7b8c9d0e1f';
@@ -89,6 +91,14 @@ export function buildSleepEntry(
     note: '',
     ...overrides,
   };
+}
+
+export function buildStarTask(overrides: Partial<StarTask> = {}): StarTask {
+  return { ...buildChildRecord(), title: 'Stayed in bed', icon: 'bed', stars: 2, ...overrides };
+}
+
+export function buildReward(overrides: Partial<Reward> = {}): Reward {
+  return { ...buildChildRecord(), title: 'Ice cream', icon: 'ice-cream', cost: 5, ...overrides };
 }
 
 export function buildStarEvent(overrides: Partial<StarEvent> = {}): StarEvent {

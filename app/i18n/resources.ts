@@ -6,6 +6,7 @@ import * as home from './messages/home';
 import * as icons from './messages/icons';
 import * as learn from './messages/learn';
 import * as legal from './messages/legal';
+import * as reminders from './messages/reminders';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
@@ -27,6 +28,7 @@ export function getMessages(language: Language) {
     icons: icons[language],
     learn: learn[language],
     legal: legal[language],
+    reminders: reminders[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],

@@ -3,6 +3,7 @@ import { SelectedChildContext } from '@/app/context/SelectedChildContext';
 import { useSession } from '@/app/context/SessionContext';
 import { useChildSelection } from '@/app/hooks/useChildSelection';
 import { useStoredEntitlement } from '@/app/hooks/useEntitlement';
+import { useReminderCleanup } from '@/app/hooks/useReminderSchedule';
 import { useHasCompletedFirstPull } from '@/app/hooks/useSyncStatus';
 import { FirstPullScreen } from '@/app/screens/onboarding/FirstPullScreen';
 
@@ -14,6 +15,7 @@ function AccountNavigator() {
   const childSelection = useChildSelection();
   const entitlement = useStoredEntitlement();
   const hasCompletedFirstPull = useHasCompletedFirstPull();
+  useReminderCleanup(childSelection === null);
   if ([childSelection, entitlement, hasCompletedFirstPull].includes(undefined)) return null;
 
   if (!hasCompletedFirstPull) return <FirstPullScreen />;
@@ -27,6 +29,7 @@ function AccountNavigator() {
 
 export function RootNavigator() {
   const { session } = useSession();
+  useReminderCleanup(!session);
   if (!session) return <SignedOutNavigator />;
   return (
     <AccountProvider key={session.refresh} session={session}>

@@ -3,6 +3,7 @@ import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
 import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
+import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
@@ -12,6 +13,7 @@ import { StarPlanScreen } from '@/app/screens/stars/StarPlanScreen';
 import { StarTaskFormScreen } from '@/app/screens/stars/StarTaskFormScreen';
 import { StoreScreen } from '@/app/screens/store/StoreScreen';
 
+import { NotificationEffects } from './NotificationEffects';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -29,12 +31,14 @@ export function SignedInNavigator() {
         <Stack.Screen name="NightForm" component={NightFormScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="SleepData" component={SleepDataScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="RewardForm" component={RewardFormScreen} />
         <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
         <Stack.Screen name="StarPlan" component={StarPlanScreen} />
         <Stack.Screen name="StarTaskForm" component={StarTaskFormScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
       </Stack.Navigator>
+      <NotificationEffects />
     </ThemedNavigationContainer>
   );
 }

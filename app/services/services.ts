@@ -3,6 +3,8 @@ import axios, { type AxiosAdapter } from 'axios';
 import { type Billing, unavailableBilling } from './billing';
 import { type DateTimePicker, nativeDateTimePicker } from './dateTimePicker';
 import { type Documents, nativeDocuments } from './documents';
+import { createNativeNotifications } from './nativeNotifications';
+import type { Notifications } from './notifications';
 import { nativeSecureStore, type SecureStore } from './secureStore';
 import { nativeSqlite, type Sqlite } from './sqlite';
 
@@ -13,6 +15,7 @@ export interface Services {
   dateTimePicker: DateTimePicker;
   documents: Documents;
   httpAdapter: AxiosAdapter;
+  notifications: Notifications;
   secureStore: SecureStore;
   sqlite: Sqlite;
 }
@@ -24,6 +27,7 @@ export function createNativeServices(apiUrl: string): Services {
     dateTimePicker: nativeDateTimePicker,
     documents: nativeDocuments,
     httpAdapter: axios.getAdapter('xhr'),
+    notifications: createNativeNotifications(),
     secureStore: nativeSecureStore,
     sqlite: nativeSqlite,
   };
