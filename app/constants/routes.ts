@@ -31,6 +31,8 @@ export type StackRoutes = {
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
+  // Stars and reminders
+  Reminders: undefined;
 
   // Store and course
   Store: undefined;
