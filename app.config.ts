@@ -26,6 +26,10 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     ['expo-secure-store', { faceIDPermission: false }],

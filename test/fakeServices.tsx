@@ -31,6 +31,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.invalid',
     billing: unavailableBilling,
+    cues: { playChime: jest.fn(), vibrate: jest.fn(), speakText: jest.fn(), stopSpeech: jest.fn() },
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
     documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },
     httpAdapter: createFakeAdapter(() => null),

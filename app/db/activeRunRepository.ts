@@ -16,6 +16,14 @@ export function saveActiveRun(db: Executor, run: ActiveRun): Promise<void> {
   return replaceRows(db, activeRuns, [{ childId: run.childId, run }]);
 }
 
+/** A child has one run at a time. Returns the run in progress, which is `run` if there was none. */
+export async function startActiveRun(db: Executor, run: ActiveRun): Promise<ActiveRun> {
+  const existingRun = await findActiveRun(db, run.childId);
+  if (existingRun) return existingRun;
+  await saveActiveRun(db, run);
+  return run;
+}
+
 export async function endActiveRun(db: Executor, run: ActiveRun, now: Date): Promise<void> {
   await db.delete(activeRuns).where(eq(activeRuns.childId, run.childId));
   await saveRecords(db, 'routineRun', [toRoutineRun(run, now)], now);

@@ -3,6 +3,7 @@ import { and, asc, desc, eq } from 'drizzle-orm';
 import type { Routine } from '@/app/domain/records';
 import { selectTonightRoutine } from '@/app/domain/routines';
 
+import { findActiveRun } from './activeRunRepository';
 import type { Executor } from './database';
 import { routineRuns, routines } from './schema/records';
 
@@ -23,5 +24,6 @@ export async function findTonightRoutine(db: Executor, childId: string): Promise
     .where(and(eq(routineRuns.childId, childId), eq(routines.isArchived, false)))
     .orderBy(desc(routineRuns.startedAt))
     .limit(1);
-  return selectTonightRoutine(await listRoutines(db, childId), lastRun?.routineId ?? null);
+  const lastStarted = (await findActiveRun(db, childId)) ?? lastRun;
+  return selectTonightRoutine(await listRoutines(db, childId), lastStarted?.routineId ?? null);
 }

@@ -1,5 +1,7 @@
 import { MS_PER_MINUTE } from './time';
 
+export const MAX_TIMER_MINUTES = 60;
+
 /** A running timer stores its end time, so it stays correct while the app is suspended. */
 export type Timer =
   | { status: 'running'; durationMs: number; endsAtMs: number }

@@ -14,10 +14,10 @@ function addClockListener(listener: () => void): () => void {
   };
 }
 
-/** Renders its component only when the number of whole seconds changes. */
-export function useRemainingSeconds(timer: Timer): number {
+/** Renders its component only when the number of whole seconds changes. No timer is 0. */
+export function useRemainingSeconds(timer: Timer | null): number {
   const getSeconds = useCallback(
-    () => Math.ceil(getRemainingMs(timer, Date.now()) / 1000),
+    () => (timer ? Math.ceil(getRemainingMs(timer, Date.now()) / 1000) : 0),
     [timer],
   );
   return useSyncExternalStore(addClockListener, getSeconds);

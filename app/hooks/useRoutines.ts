@@ -1,4 +1,5 @@
 import { findTonightRoutine, listRoutines } from '@/app/db/routineRepository';
+import { activeRuns } from '@/app/db/schema/activeRuns';
 import { routineRuns, routines } from '@/app/db/schema/records';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -14,7 +15,7 @@ export function useRoutines(childId: string) {
 export function useTonightRoutine(childId: string) {
   return useDatabaseQuery({
     key: ['tonightRoutine', childId],
-    tables: [routines, routineRuns],
+    tables: [routines, routineRuns, activeRuns],
     read: (db) => findTonightRoutine(db, childId),
   });
 }

@@ -11,6 +11,7 @@ import * as sleep from './messages/sleep';
 import * as stars from './messages/stars';
 import * as store from './messages/store';
 import * as sync from './messages/sync';
+import * as timer from './messages/timer';
 import * as validation from './messages/validation';
 
 export const LANGUAGES = ['en', 'de'] as const;
@@ -31,6 +32,7 @@ export function getMessages(language: Language) {
     stars: stars[language],
     store: store[language],
     sync: sync[language],
+    timer: timer[language],
     validation: validation[language],
   };
 }

@@ -1,6 +1,7 @@
 import axios, { type AxiosAdapter } from 'axios';
 
 import { type Billing, unavailableBilling } from './billing';
+import { type Cues, nativeCues } from './cues';
 import { type DateTimePicker, nativeDateTimePicker } from './dateTimePicker';
 import { type Documents, nativeDocuments } from './documents';
 import { nativeSecureStore, type SecureStore } from './secureStore';
@@ -10,6 +11,7 @@ import { nativeSqlite, type Sqlite } from './sqlite';
 export interface Services {
   apiUrl: string;
   billing: Billing;
+  cues: Cues;
   dateTimePicker: DateTimePicker;
   documents: Documents;
   httpAdapter: AxiosAdapter;
@@ -21,6 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     billing: unavailableBilling,
+    cues: nativeCues,
     dateTimePicker: nativeDateTimePicker,
     documents: nativeDocuments,
     httpAdapter: axios.getAdapter('xhr'),

@@ -1,28 +1,40 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { type AccessibilityActionEvent, AccessibilityInfo, Pressable, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '@/app/components/ui/Icon';
-import { IconDisc } from '@/app/components/ui/IconDisc';
-import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
 import type { RoutineStep } from '@/app/domain/records';
 
 import { getStepAppearance } from './stepAppearance';
+import { StepSummary } from './StepSummary';
+import { describeTimer } from './summarizeSteps';
 
 interface StepRowProps {
   step: RoutineStep;
+  index: number;
+  stepCount: number;
   onPress: () => void;
+  onMove: (toIndex: number) => void;
 }
 
-export function StepRow({ step, onPress }: StepRowProps) {
+export function StepRow({ step, index, stepCount, onPress, onMove }: StepRowProps) {
   const { t } = useTranslation();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
-  const { title, icon, color } = getStepAppearance(step, t);
-  const timerText = step.timerMinutes
-    ? t('common.minutes', { minutes: step.timerMinutes })
-    : t('routines.noTimer');
+  const { title } = getStepAppearance(step, t);
+  const moveActions = [
+    ...(index > 0 ? [{ name: 'moveUp', label: t('routines.moveUp') }] : []),
+    ...(index < stepCount - 1 ? [{ name: 'moveDown', label: t('routines.moveDown') }] : []),
+  ];
+
+  const handleMoveAction = ({ nativeEvent }: AccessibilityActionEvent) => {
+    const toIndex = nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1;
+    onMove(toIndex);
+    AccessibilityInfo.announceForAccessibility(
+      t('routines.stepPosition', { position: toIndex + 1, total: stepCount }),
+    );
+  };
 
   return (
     <View
@@ -30,20 +42,14 @@ export function StepRow({ step, onPress }: StepRowProps) {
     >
       <Pressable
         role="button"
-        aria-label={`${title}, ${timerText}`}
+        aria-label={`${title}, ${describeTimer(step.timerMinutes, t)}`}
+        accessibilityActions={moveActions}
+        onAccessibilityAction={handleMoveAction}
         onPress={onPress}
         onLongPress={startDrag}
-        className="flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"
+        className="flex-1 py-2 pl-3 active:opacity-70"
       >
-        <IconDisc icon={icon} color={color} />
-        <View className="flex-1">
-          <Text testID="step-title" variant="label">
-            {title}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {timerText}
-          </Text>
-        </View>
+        <StepSummary step={step} />
       </Pressable>
       <Pressable
         testID="drag-handle"

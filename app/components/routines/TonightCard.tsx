@@ -1,65 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/app/components/ui/Button';
-import { Card } from '@/app/components/ui/Card';
 import { EmptyState } from '@/app/components/ui/EmptyState';
 import { IconButton } from '@/app/components/ui/IconButton';
-import { Text } from '@/app/components/ui/Text';
 import type { Routine } from '@/app/domain/records';
-import { createRun } from '@/app/domain/runs';
-import { useActiveRun, useSaveActiveRun } from '@/app/hooks/useActiveRun';
+import { canEditRoutine } from '@/app/domain/routines';
+import { useActiveRun, useStartRun } from '@/app/hooks/useActiveRun';
+import { useEntitlement } from '@/app/hooks/useEntitlement';
+import { useRoutines } from '@/app/hooks/useRoutines';
 
-import { StepIconStrip } from './StepIconStrip';
-import { summarizeSteps } from './summarizeSteps';
+import { ActiveRunCard } from './ActiveRunCard';
+import { BoardRunButton } from './BoardRunButton';
+import { NoRoutineCard } from './NoRoutineCard';
+import { RoutineCard } from './RoutineCard';
 
 export function TonightCard({ childId, routine }: { childId: string; routine: Routine | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isPro } = useEntitlement();
+  const routines = useRoutines(childId);
   const activeRun = useActiveRun(childId);
-  const saveActiveRun = useSaveActiveRun();
+  const startRun = useStartRun();
 
+  if (!routines || activeRun === undefined) return null;
+  if (activeRun) return <ActiveRunCard run={activeRun} />;
+  if (routines.length === 0) return <NoRoutineCard />;
   if (!routine) {
     return (
-      <EmptyState title={t('routines.empty.title')} message={t('routines.empty.message')}>
+      <EmptyState
+        icon="archive"
+        title={t('routines.allArchived.title')}
+        message={t('routines.allArchived.message')}
+      >
         <Button
-          label={t('routines.empty.create')}
-          onPress={() => navigation.navigate('RoutineEditor', {})}
+          label={t('routines.allArchived.open')}
+          onPress={() => navigation.navigate('Routines')}
         />
       </EmptyState>
     );
   }
 
-  const openRun = () => navigation.navigate('Run');
-  const startRun = () =>
-    saveActiveRun.mutate(createRun(randomUUID(), routine, new Date()), { onSuccess: openRun });
-
+  const isEditable = canEditRoutine(routine, routines, isPro);
   return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="overline" tone="secondary">
-            {t('routines.tonight')}
-          </Text>
-          <Text variant="heading">{routine.name}</Text>
-          <Text variant="caption" tone="secondary">
-            {summarizeSteps(routine.steps, t)}
-          </Text>
-        </View>
+    <RoutineCard
+      overline={t('routines.tonight')}
+      name={routine.name}
+      steps={routine.steps}
+      trailing={
         <IconButton
-          icon="pencil"
-          label={t('routines.editTitle')}
+          icon={isEditable ? 'pencil' : 'eye'}
+          label={t(isEditable ? 'routines.editTitle' : 'routines.viewTitle')}
           onPress={() => navigation.navigate('RoutineEditor', { routineId: routine.id })}
         />
+      }
+    >
+      <View className="-mb-2.5 gap-1">
+        <Button icon="play" label={t('routines.start')} onPress={() => startRun(routine)} />
+        <BoardRunButton routine={routine} />
       </View>
-      <StepIconStrip steps={routine.steps} />
-      <Button
-        icon="play"
-        label={t(activeRun ? 'routines.resume' : 'routines.start')}
-        onPress={activeRun ? openRun : startRun}
-      />
-    </Card>
+    </RoutineCard>
   );
 }

@@ -9,3 +9,7 @@ export function summarizeSteps(steps: RoutineStep[], t: TFunction): string {
   const minutes = sumTimerMinutes(steps);
   return minutes > 0 ? `${stepCount} · ${t('common.minutes', { minutes })}` : stepCount;
 }
+
+export function describeTimer(minutes: number | null, t: TFunction): string {
+  return minutes ? t('common.minutes', { minutes }) : t('routines.noTimer');
+}

@@ -14,19 +14,22 @@ import { getRemainingMs, type Timer } from '@/app/domain/timer';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const RING_WIDTH = 20;
-const RING_RADIUS = 50 - RING_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+/** In a view box of radius 50. A `ring` leaves room for an icon, and a `disc` only for a hub. */
+const STROKE_WIDTHS = { ring: 20, disc: 45 };
 const TICK_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
 
 interface TimerDiscProps extends PropsWithChildren {
   timer: Timer;
   color: string;
   size: number;
+  shape?: keyof typeof STROKE_WIDTHS;
 }
 
-/** A ring that shrinks clockwise on the UI thread. `children` are centred inside it. */
-export function TimerDisc({ timer, color, size, children }: TimerDiscProps) {
+/** Shrinks clockwise on the UI thread. `children` are centred inside it. */
+export function TimerDisc({ timer, color, size, shape = 'ring', children }: TimerDiscProps) {
+  const strokeWidth = STROKE_WIDTHS[shape];
+  const radius = 50 - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
   const remainingFraction = useSharedValue(1);
 
   useEffect(() => {
@@ -34,7 +37,7 @@ export function TimerDisc({ timer, color, size, children }: TimerDiscProps) {
       const remainingMs = getRemainingMs(timer, Date.now());
       remainingFraction.set(remainingMs / timer.durationMs);
       if (timer.status === 'paused') return;
-      // The ring shows the remaining time, so it also moves under the reduce-motion setting.
+      // The arc shows the remaining time, so it also moves under the reduce-motion setting.
       remainingFraction.set(
         withTiming(0, {
           duration: remainingMs,
@@ -49,20 +52,20 @@ export function TimerDisc({ timer, color, size, children }: TimerDiscProps) {
   }, [timer, remainingFraction]);
 
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE * (1 - remainingFraction.get()),
+    strokeDashoffset: circumference * (1 - remainingFraction.get()),
   }));
 
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
       <View aria-hidden className="absolute inset-0">
         <Svg width={size} height={size} viewBox="-50 -50 100 100">
-          <G fill="none" strokeWidth={RING_WIDTH} transform="scale(-1 1) rotate(-90)">
-            <Circle r={RING_RADIUS} stroke={colors.surfaceInset} />
+          <G fill="none" strokeWidth={strokeWidth} transform="scale(-1 1) rotate(-90)">
+            <Circle r={radius} stroke={colors.surfaceInset} />
             <AnimatedCircle
-              testID="timer-ring"
-              r={RING_RADIUS}
+              testID="timer-arc"
+              r={radius}
               stroke={color}
-              strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+              strokeDasharray={[circumference, circumference]}
               animatedProps={animatedProps}
             />
           </G>

@@ -1,8 +1,10 @@
 import { ChildHeader } from '@/app/components/children/ChildHeader';
 import { Greeting } from '@/app/components/home/Greeting';
+import { AllRoutinesLink } from '@/app/components/routines/AllRoutinesLink';
 import { TonightCard } from '@/app/components/routines/TonightCard';
 import { LastNightCard } from '@/app/components/sleep/LastNightCard';
 import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
+import { TimerButton } from '@/app/components/timer/TimerButton';
 import { Screen } from '@/app/components/ui/Screen';
 import { useSelectedChild } from '@/app/context/SelectedChildContext';
 import { useTonightRoutine } from '@/app/hooks/useRoutines';
@@ -11,13 +13,20 @@ export function HomeScreen() {
   const { child } = useSelectedChild();
   const routine = useTonightRoutine(child.id);
   return (
-    <Screen header={<ChildHeader />}>
+    <Screen
+      header={
+        <ChildHeader>
+          <TimerButton />
+        </ChildHeader>
+      }
+    >
       {routine !== undefined && (
         <>
           <Greeting child={child} routine={routine} />
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <AllRoutinesLink childId={child.id} />
         </>
       )}
     </Screen>

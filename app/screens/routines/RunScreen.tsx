@@ -1,98 +1,40 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStepAppearance } from '@/app/components/routines/stepAppearance';
-import { Countdown } from '@/app/components/timer/Countdown';
-import { TimerDisc } from '@/app/components/timer/TimerDisc';
-import { Button } from '@/app/components/ui/Button';
-import { Card } from '@/app/components/ui/Card';
-import { ChoiceRow } from '@/app/components/ui/ChoiceRow';
+import { Celebration } from '@/app/components/run/Celebration';
+import { RunInProgress } from '@/app/components/run/RunInProgress';
+import { EmptyState } from '@/app/components/ui/EmptyState';
 import { Header } from '@/app/components/ui/Header';
-import { Icon } from '@/app/components/ui/Icon';
-import { IconButton } from '@/app/components/ui/IconButton';
-import { IconDisc } from '@/app/components/ui/IconDisc';
-import { Intro } from '@/app/components/ui/Intro';
 import { Screen } from '@/app/components/ui/Screen';
-import { Text } from '@/app/components/ui/Text';
-import type { ScreenProps } from '@/app/constants/routes';
 import { useSelectedChild } from '@/app/context/SelectedChildContext';
-import { isRunFinished, moveToStep } from '@/app/domain/runs';
-import { togglePause } from '@/app/domain/timer';
+import { type ActiveRun, isRunFinished } from '@/app/domain/runs';
 import { useActiveRun, useEndActiveRun, useSaveActiveRun } from '@/app/hooks/useActiveRun';
 
-export function RunScreen({ navigation }: ScreenProps<'Run'>) {
+export function RunScreen() {
   const { t } = useTranslation();
-  const { child } = useSelectedChild();
-  const run = useActiveRun(child.id);
+  const { child: selectedChild, allChildren } = useSelectedChild();
+  const storedRun = useActiveRun(selectedChild.id);
   const saveRun = useSaveActiveRun();
   const endRun = useEndActiveRun();
+  // Only this screen changes the run, so it keeps its own copy and a tap waits for no write.
+  const [run, setRun] = useState<ActiveRun | null>(null);
+  if (!run && storedRun) setRun(storedRun);
 
-  if (endRun.isSuccess) {
+  const updateRun = (nextRun: ActiveRun) => {
+    setRun(nextRun);
+    (isRunFinished(nextRun) ? endRun : saveRun).mutate(nextRun);
+  };
+
+  const child = allChildren.find(({ id }) => id === run?.childId);
+  if (!run || !child) {
     return (
-      <Screen
-        backdrop="hero"
-        header={<Header dismissal="close" />}
-        footer={<Button label={t('run.goodNight')} onPress={navigation.goBack} />}
-      >
-        <Intro title={t('run.wellDone', { name: child.name })} message={t('run.timeToDream')} />
+      <Screen header={<Header dismissal="close" />}>
+        {storedRun !== undefined && (
+          <EmptyState title={t('run.missing.title')} message={t('run.missing.message')} />
+        )}
       </Screen>
     );
   }
-
-  const currentStep = run?.steps[run.stepIndex];
-  if (!run || !currentStep) return <Screen />;
-
-  const { timer } = run;
-  const { title, icon, color } = getStepAppearance(currentStep, t);
-  const goToStep = (stepIndex: number) => {
-    const nextRun = moveToStep(run, stepIndex, new Date());
-    (isRunFinished(nextRun) ? endRun : saveRun).mutate(nextRun);
-  };
-  const pauseButton = timer && (
-    <IconButton
-      icon={timer.status === 'paused' ? 'play' : 'pause'}
-      label={t(timer.status === 'paused' ? 'run.resumeTimer' : 'run.pauseTimer')}
-      onPress={() => saveRun.mutate({ ...run, timer: togglePause(timer, Date.now()) })}
-    />
-  );
-
-  return (
-    <Screen
-      header={<Header dismissal="close" title={run.routineName} trailing={pauseButton} />}
-      footer={
-        <Button
-          size="child"
-          icon="check-bold"
-          label={t('common.done')}
-          onPress={() => goToStep(run.stepIndex + 1)}
-        />
-      }
-    >
-      <Card className="items-center gap-2">
-        {timer ? (
-          <TimerDisc timer={timer} color={color} size={220}>
-            <Icon name={icon} color={color} size={84} />
-          </TimerDisc>
-        ) : (
-          <IconDisc icon={icon} color={color} size={160} />
-        )}
-        <Text role="heading" variant="title" className="text-center">
-          {title}
-        </Text>
-        {timer && <Countdown timer={timer} />}
-      </Card>
-      <Card className="gap-2 p-3">
-        {run.steps.map((step, index) => (
-          <ChoiceRow
-            key={step.id}
-            role="checkbox"
-            title={getStepAppearance(step, t).title}
-            isChecked={index < run.stepIndex}
-            isHighlighted={index === run.stepIndex}
-            disabled={index > run.stepIndex}
-            onPress={() => goToStep(index === run.stepIndex ? index + 1 : index)}
-          />
-        ))}
-      </Card>
-    </Screen>
-  );
+  if (isRunFinished(run)) return <Celebration child={child} stepCount={run.steps.length} />;
+  return <RunInProgress run={run} onChange={updateRun} />;
 }
