@@ -28,6 +28,10 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BACKGROUND_COLOR }],

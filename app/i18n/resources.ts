@@ -13,6 +13,7 @@ import * as sleep from './messages/sleep';
 import * as stars from './messages/stars';
 import * as store from './messages/store';
 import * as sync from './messages/sync';
+import * as timer from './messages/timer';
 import * as validation from './messages/validation';
 
 export const LANGUAGES = ['en', 'de'] as const;
@@ -35,6 +36,7 @@ export function getMessages(language: Language) {
     stars: stars[language],
     store: store[language],
     sync: sync[language],
+    timer: timer[language],
     validation: validation[language],
   };
 }

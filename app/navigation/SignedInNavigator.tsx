@@ -1,3 +1,4 @@
+import { StandaloneTimerMonitor } from '@/app/components/timer/StandaloneTimerMonitor';
 import { BoardScreen } from '@/app/screens/documents/BoardScreen';
 import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
 import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
@@ -5,7 +6,10 @@ import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
+import { RoutinesScreen } from '@/app/screens/routines/RoutinesScreen';
+import { RunHistoryScreen } from '@/app/screens/routines/RunHistoryScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
+import { TimerScreen } from '@/app/screens/routines/TimerScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
 import { RewardFormScreen } from '@/app/screens/stars/RewardFormScreen';
 import { StarHistoryScreen } from '@/app/screens/stars/StarHistoryScreen';
@@ -27,7 +31,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+        <Stack.Screen name="Routines" component={RoutinesScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
+        <Stack.Screen name="RunHistory" component={RunHistoryScreen} />
+        <Stack.Screen name="Timer" component={TimerScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="SleepData" component={SleepDataScreen} />
@@ -39,6 +46,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Store" component={StoreScreen} />
       </Stack.Navigator>
       <NotificationEffects />
+      <StandaloneTimerMonitor />
     </ThemedNavigationContainer>
   );
 }
