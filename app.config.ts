@@ -34,7 +34,14 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BACKGROUND_COLOR }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BACKGROUND_COLOR,
+        sounds: ['./assets/chime.wav'],
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

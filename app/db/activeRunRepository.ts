@@ -12,6 +12,11 @@ export async function findActiveRun(db: Executor, childId: string): Promise<Acti
   return row?.run ?? null;
 }
 
+export async function listActiveRuns(db: Executor): Promise<ActiveRun[]> {
+  const rows = await db.select().from(activeRuns);
+  return rows.map((row) => row.run);
+}
+
 export function saveActiveRun(db: Executor, run: ActiveRun): Promise<void> {
   return replaceRows(db, activeRuns, [{ childId: run.childId, run }]);
 }

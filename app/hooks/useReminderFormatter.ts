@@ -4,13 +4,13 @@ import type { Reminder } from '@/app/domain/reminders';
 import type { LocalNotification } from '@/app/services/notifications';
 
 import { useFormatters } from './useFormatters';
-import { useMuteSetting } from './useMuteSetting';
+import { useIsMuted } from './useSoundSettings';
 
 /** Returns the function that gives a reminder its text, its channel and its tap target. */
 export function useReminderFormatter(): (reminder: Reminder) => LocalNotification {
   const { t } = useTranslation();
   const { formatClockTime, formatDate } = useFormatters();
-  const [isMuted] = useMuteSetting();
+  const [isMuted] = useIsMuted();
   const timerChannel = isMuted ? 'mutedTimer' : 'timer';
 
   const getContent = (reminder: Reminder): Omit<LocalNotification, 'id' | 'trigger'> => {

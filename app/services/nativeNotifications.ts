@@ -17,14 +17,25 @@ const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes } = Ex
 const MS_PER_SECOND = 1000;
 const ANDROID_12_API_LEVEL = 31;
 
+/** The config plugin copies this file from assets/ into the native projects. */
+const CHIME_FILE_NAME = 'chime.wav';
+
 const CHANNELS: Record<
   NotificationChannel,
   Omit<ExpoNotifications.NotificationChannelInput, 'name'>
 > = {
   bedtime: { importance: AndroidImportance.HIGH },
-  timer: { importance: AndroidImportance.HIGH, enableVibrate: true },
+  timer: { importance: AndroidImportance.HIGH, enableVibrate: true, sound: CHIME_FILE_NAME },
   mutedTimer: { importance: AndroidImportance.HIGH, enableVibrate: false, sound: null },
   course: { importance: AndroidImportance.DEFAULT },
+};
+
+/** iOS takes the sound from each notification. `true` selects the system's sound. */
+const SOUNDS: Record<NotificationChannel, boolean | string> = {
+  bedtime: true,
+  timer: CHIME_FILE_NAME,
+  mutedTimer: false,
+  course: true,
 };
 
 const scheduleMutex = new Mutex();
@@ -59,7 +70,7 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
   if (trigger.type === 'once' && trigger.atMs < Date.now() + MS_PER_SECOND) return;
   await ExpoNotifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: channel !== 'mutedTimer', data: { target } },
+    content: { title, body, sound: SOUNDS[channel], data: { target } },
     trigger: toTriggerInput(notification),
   });
 }

@@ -59,7 +59,7 @@ test('a timer that ended 30 s ago is not announced again', () => {
 test('a running step timer is announced at its zero', () => {
   const routine = buildRoutine({ steps: [buildStep('bath', { timerMinutes: 10 })] });
 
-  expect(deriveTriggers({ activeRuns: [createRun('run', routine, NOW)] })).toEqual([
+  expect(deriveTriggers({ activeRuns: [createRun('run', routine, NOW, 'play')] })).toEqual([
     buildOnceTrigger('2027-01-10T18:10:00+01:00'),
   ]);
 });

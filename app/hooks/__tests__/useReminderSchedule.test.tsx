@@ -27,7 +27,7 @@ async function renderHome(
   return notifications;
 }
 
-const startRun = (db: Executor) => saveActiveRun(db, createRun('run', ROUTINE, new Date()));
+const startRun = (db: Executor) => saveActiveRun(db, createRun('run', ROUTINE, new Date(), 'play'));
 
 test('a launch does not ask for the permission', async () => {
   const notifications = await renderHome('askable');
