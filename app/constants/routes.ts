@@ -49,7 +49,9 @@ export type StackRoutes = {
   Reminders: undefined;
 
   // Store and course
-  Store: undefined;
+  Store: { plan: 'course' } | undefined;
+  Course: undefined;
+  CertificateForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,7 +1,10 @@
 import { StandaloneTimerMonitor } from '@/app/components/timer/StandaloneTimerMonitor';
 import { BoardScreen } from '@/app/screens/documents/BoardScreen';
 import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
+import { useRenewalCheck } from '@/app/hooks/useRenewalCheck';
 import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { CertificateFormScreen } from '@/app/screens/course/CertificateFormScreen';
+import { CourseScreen } from '@/app/screens/course/CourseScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
@@ -23,6 +26,7 @@ import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 export function SignedInNavigator() {
+  useRenewalCheck();
   return (
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -44,6 +48,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="StarPlan" component={StarPlanScreen} />
         <Stack.Screen name="StarTaskForm" component={StarTaskFormScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
+        <Stack.Screen name="Course" component={CourseScreen} />
+        <Stack.Screen name="CertificateForm" component={CertificateFormScreen} />
       </Stack.Navigator>
       <NotificationEffects />
       <StandaloneTimerMonitor />

@@ -1,4 +1,5 @@
 import { ChildHeader } from '@/app/components/children/ChildHeader';
+import { CourseProgressCard } from '@/app/components/course/CourseProgressCard';
 import { Greeting } from '@/app/components/home/Greeting';
 import { ReminderPrompt } from '@/app/components/reminders/ReminderPrompt';
 import { AllRoutinesLink } from '@/app/components/routines/AllRoutinesLink';
@@ -27,6 +28,7 @@ export function HomeScreen() {
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <CourseProgressCard />
           {routine && <ReminderPrompt child={child} />}
           <AllRoutinesLink childId={child.id} />
         </>
