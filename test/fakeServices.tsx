@@ -7,6 +7,7 @@ import type { SecureStore } from '@/app/services/secureStore';
 import type { Services } from '@/app/services/services';
 
 import { createFakeAdapter } from './fakeHttp';
+import { FakeNotifications } from './fakeNotifications';
 import { createMemorySqlite } from './memorySqlite';
 
 function FakePicker({ mode, value, onChange }: PickerOptions) {
@@ -32,10 +33,12 @@ export function createFakeServices(): Services {
     apiUrl: 'http://api.invalid',
     appleSignIn: null,
     billing: unavailableBilling,
+    cues: { playChime: jest.fn(), vibrate: jest.fn(), speakText: jest.fn(), stopSpeech: jest.fn() },
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
     documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },
     httpAdapter: createFakeAdapter(() => null),
     openWebSocket: () => ({ send: jest.fn(), close: jest.fn() }),
+    notifications: new FakeNotifications(),
     secureStore: createMemorySecureStore(),
     sqlite: createMemorySqlite(),
   };

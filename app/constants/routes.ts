@@ -27,13 +27,30 @@ export type StackRoutes = {
 
   // Routines
   RoutineEditor: { routineId?: string };
+  Routines: undefined;
   Run: undefined;
+  RunHistory: undefined;
+  Timer: undefined;
 
   // Sleep
   NightForm: { night?: string };
 
+  // Stars and reminders
+  StarPlan: undefined;
+  StarTaskForm: { taskId?: string };
+  RewardForm: { rewardId?: string };
+  StarHistory: undefined;
+  Reminders: undefined;
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
   // Learn
   Article: { slug: string };
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
+  // Stars and reminders
+  Reminders: undefined;
 
   // Store and course
   Store: { plan: 'course' } | undefined;

@@ -4,15 +4,18 @@ import * as common from './messages/common';
 import * as course from './messages/course';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
+import * as icons from './messages/icons';
 import * as learn from './messages/learn';
 import * as legal from './messages/legal';
 import * as profile from './messages/profile';
+import * as reminders from './messages/reminders';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
 import * as stars from './messages/stars';
 import * as store from './messages/store';
 import * as sync from './messages/sync';
+import * as timer from './messages/timer';
 import * as validation from './messages/validation';
 
 export const LANGUAGES = ['en', 'de'] as const;
@@ -26,15 +29,18 @@ export function getMessages(language: Language) {
     course: course[language],
     errors: errors[language],
     home: home[language],
+    icons: icons[language],
     learn: learn[language],
     legal: legal[language],
     profile: profile[language],
+    reminders: reminders[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],
     stars: stars[language],
     store: store[language],
     sync: sync[language],
+    timer: timer[language],
     validation: validation[language],
   };
 }

@@ -2,8 +2,11 @@ import axios, { type AxiosAdapter } from 'axios';
 
 import { type AppleSignIn, createAppleSignIn } from './appleSignIn';
 import { type Billing, unavailableBilling } from './billing';
+import { type Cues, nativeCues } from './cues';
 import { type DateTimePicker, nativeDateTimePicker } from './dateTimePicker';
 import { type Documents, nativeDocuments } from './documents';
+import { createNativeNotifications } from './nativeNotifications';
+import type { Notifications } from './notifications';
 import { nativeSecureStore, type SecureStore } from './secureStore';
 import { nativeSqlite, type Sqlite } from './sqlite';
 import { openNativeWebSocket, type OpenWebSocket } from './webSocket';
@@ -14,10 +17,12 @@ export interface Services {
   /** Null where Apple sign-in is not configured. */
   appleSignIn: AppleSignIn | null;
   billing: Billing;
+  cues: Cues;
   dateTimePicker: DateTimePicker;
   documents: Documents;
   httpAdapter: AxiosAdapter;
   openWebSocket: OpenWebSocket;
+  notifications: Notifications;
   secureStore: SecureStore;
   sqlite: Sqlite;
 }
@@ -27,10 +32,12 @@ export function createNativeServices(apiUrl: string): Services {
     apiUrl,
     appleSignIn: createAppleSignIn(apiUrl, process.env.EXPO_PUBLIC_APPLE_CLIENT_ID),
     billing: unavailableBilling,
+    cues: nativeCues,
     dateTimePicker: nativeDateTimePicker,
     documents: nativeDocuments,
     httpAdapter: axios.getAdapter('xhr'),
     openWebSocket: openNativeWebSocket,
+    notifications: createNativeNotifications(),
     secureStore: nativeSecureStore,
     sqlite: nativeSqlite,
   };
