@@ -114,6 +114,7 @@ test('signing out cancels the reminders', async ({ device }) => {
   await device.openTab('Profile');
 
   await device.pressControl('Sign out');
+  await device.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect.poll(() => getSchedule(device)).toEqual([]);
 });

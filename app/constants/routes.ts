@@ -46,11 +46,6 @@ export type StackRoutes = {
   SleepData: undefined;
   // Learn
   Article: { slug: string };
-  // Documents
-  Board: { routineId: string };
-  SleepData: undefined;
-  // Stars and reminders
-  Reminders: undefined;
 
   // Store and course
   Store: { plan: 'course' } | undefined;

@@ -7,7 +7,6 @@ import { StandaloneTimerMonitor } from '@/app/components/timer/StandaloneTimerMo
 import { BoardScreen } from '@/app/screens/documents/BoardScreen';
 import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
 import { useRenewalCheck } from '@/app/hooks/useRenewalCheck';
-import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
 import { CertificateFormScreen } from '@/app/screens/course/CertificateFormScreen';
 import { CourseScreen } from '@/app/screens/course/CourseScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
