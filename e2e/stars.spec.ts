@@ -1,5 +1,6 @@
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { createFirstRoutine } from './support/routineFlows';
 import {
   awardTask,
   getBalance,
@@ -67,6 +68,20 @@ test('acceptance 8: a reward of 5 is refused at 4 stars, and leaves 1 after 2 mo
   await redeemReward(device);
 
   await expect(getBalance(device, 1)).toBeVisible();
+});
+
+test('a finished routine awards the stars of the plan’s only task', async ({ device }) => {
+  await device.launchWithAccount('pro');
+  await createFirstRoutine(device, ['pyjamas']);
+  await startSuggestedPlan(device);
+  await device.openTab('Home');
+  await device.pressControl(device.t('routines.start'));
+  await device.pressControl('Done');
+
+  await device.pressControl('Give 2 stars');
+
+  await device.openTab('Stars');
+  await expect(getBalance(device, 2)).toBeVisible();
 });
 
 test('the undo of an award that was spent is refused', async ({ device }) => {

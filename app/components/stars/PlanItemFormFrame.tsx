@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/ui/Banner';
@@ -18,6 +18,8 @@ interface PlanItemFormFrameProps extends PropsWithChildren {
   entity: keyof typeof MESSAGE_GROUPS;
   /** The stored record. Undefined for a new one, and after it was deleted. */
   item: { id: string; title: string } | undefined;
+  /** Shown only for a new record. */
+  suggestions: ReactNode;
   isDirty: boolean;
   isSaved: boolean;
   onSubmit: () => void;
@@ -25,7 +27,7 @@ interface PlanItemFormFrameProps extends PropsWithChildren {
 
 /** What the task form and the reward form share: saving, deleting and the discard prompt. */
 export function PlanItemFormFrame(props: PlanItemFormFrameProps) {
-  const { entity, item, isDirty, isSaved, onSubmit, children } = props;
+  const { entity, item, suggestions, isDirty, isSaved, onSubmit, children } = props;
   const { t } = useTranslation();
   const { requirePro } = useEntitlement();
   const deleteItem = useDeleteRecord(entity);
@@ -52,6 +54,7 @@ export function PlanItemFormFrame(props: PlanItemFormFrameProps) {
       {wasStored && !item && deleteItem.isIdle && (
         <Banner icon="sync-alert" message={t('stars.deletion.onOtherDevice')} />
       )}
+      {!wasStored && suggestions}
       {children}
       {item && isConfirmingDeletion && (
         <ConfirmSheet

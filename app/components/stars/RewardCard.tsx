@@ -10,7 +10,7 @@ import type { Reward } from '@/app/domain/records';
 import { PlanIcon } from './PlanIcon';
 
 interface RewardCardProps {
-  reward: Reward;
+  reward: Pick<Reward, 'title' | 'icon' | 'cost'>;
   balance: number;
   isLocked: boolean;
   onPress: () => void;

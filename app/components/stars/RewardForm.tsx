@@ -41,8 +41,7 @@ export function RewardForm({ childId, reward }: { childId: string; reward?: Rewa
       onSubmit={handleSubmit((values) =>
         saveReward.mutate({ id: reward?.id ?? newId, childId, ...values }),
       )}
-    >
-      {!reward && (
+      suggestions={
         <SuggestionChips
           suggestions={REWARD_SUGGESTIONS}
           currentTitle={currentTitle}
@@ -50,7 +49,8 @@ export function RewardForm({ childId, reward }: { childId: string; reward?: Rewa
             reset({ title, icon, cost: String(starCount) }, { keepDefaultValues: true })
           }
         />
-      )}
+      }
+    >
       <Card>
         <TextField control={control} name="title" label={t('stars.plan.titleField')} />
         <TextField

@@ -44,8 +44,8 @@ export function StarPlanOverview({ name, plan, balance }: StarPlanOverviewProps)
         )}
       </View>
       <ProExpiredBanner message={t('stars.expired')} />
-      <Card className="gap-2 pt-1.5">
-        <View className="-mb-1 flex-row items-center">
+      <Card className="gap-2 p-3 pt-1">
+        <View className="-mb-1.5 flex-row items-center px-1.5">
           <Text role="heading" variant="overline" tone="secondary" className="flex-1">
             {t('stars.earn')}
           </Text>

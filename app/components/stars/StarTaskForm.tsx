@@ -41,8 +41,7 @@ export function StarTaskForm({ childId, task }: { childId: string; task?: StarTa
       onSubmit={handleSubmit((values) =>
         saveTask.mutate({ id: task?.id ?? newId, childId, ...values }),
       )}
-    >
-      {!task && (
+      suggestions={
         <SuggestionChips
           suggestions={TASK_SUGGESTIONS}
           currentTitle={currentTitle}
@@ -50,7 +49,8 @@ export function StarTaskForm({ childId, task }: { childId: string; task?: StarTa
             reset({ title, icon, stars: starCount }, { keepDefaultValues: true })
           }
         />
-      )}
+      }
+    >
       <Card>
         <TextField control={control} name="title" label={t('stars.plan.titleField')} />
         <Stepper

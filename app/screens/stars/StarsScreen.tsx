@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChildHeader } from '@/app/components/children/ChildHeader';
 import { StarPlanOverview } from '@/app/components/stars/StarPlanOverview';
 import { StarPlanSetup } from '@/app/components/stars/StarPlanSetup';
-import { ProTeaser } from '@/app/components/store/ProTeaser';
+import { StarPlanTeaser } from '@/app/components/stars/StarPlanTeaser';
 import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
 import { IconButton } from '@/app/components/ui/IconButton';
 import { Screen } from '@/app/components/ui/Screen';
@@ -26,11 +26,7 @@ export function StarsScreen() {
   if (isEmpty) {
     return (
       <Screen header={<ChildHeader />}>
-        <ProTeaser
-          icon="star"
-          title={t('stars.locked.title')}
-          message={t('stars.locked.message')}
-        />
+        <StarPlanTeaser />
       </Screen>
     );
   }
