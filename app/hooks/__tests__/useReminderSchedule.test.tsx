@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { saveActiveRun } from '@/app/db/activeRunRepository';
 import type { Executor } from '@/app/db/database';
@@ -82,7 +82,8 @@ test('an unmount without a sign-out keeps the schedule', async () => {
 
 test('a tap does not switch the child under a form with unsaved changes', async () => {
   const notifications = await renderHome('granted');
-  await pressControl(/Stars/);
+  fireEvent.press(await screen.findByText('Stars'));
+  await advanceTime();
   await pressControl('Edit the star plan');
   await pressControl('Stayed in bed, 2 stars');
   await enterText('Title', 'Slept through');

@@ -14,7 +14,8 @@ async function openStarsTab(deltas: number[], accessLevel: 'pro' | 'expired' = '
       starEvent: deltas.map((delta) => buildStarEvent({ delta })),
     },
   });
-  await pressControl(/Stars/);
+  fireEvent.press(await screen.findByText('Stars'));
+  await advanceTime();
 }
 
 async function pressTwice(name: string): Promise<void> {
