@@ -14,19 +14,43 @@ export type StackRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  PasswordReset: { email: string };
+  PasswordCode: { email: string };
+  PasswordChange: undefined;
+  PartnerAccess: undefined;
   Onboarding: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  ChildForm: { childId?: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   // Routines
   RoutineEditor: { routineId?: string };
+  Routines: undefined;
   Run: undefined;
+  RunHistory: undefined;
+  Timer: undefined;
 
   // Sleep
   NightForm: { night?: string };
 
+  // Stars and reminders
+  StarPlan: undefined;
+  StarTaskForm: { taskId?: string };
+  RewardForm: { rewardId?: string };
+  StarHistory: undefined;
+  Reminders: undefined;
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
+  // Learn
+  Article: { slug: string };
+
   // Store and course
-  Store: undefined;
+  Store: { plan: 'course' } | undefined;
+  Course: undefined;
+  CertificateForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

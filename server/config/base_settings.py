@@ -25,6 +25,12 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     return database
 
 
+def build_channel_layers(redis_url: str) -> dict[str, Any]:
+    # The pub/sub layer, unlike the default Redis layer, survives idle periods and restarts.
+    backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
+    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [redis_url]}}}
+
+
 INSTALLED_APPS = [
     "django.contrib.admin",
     "django.contrib.auth",
@@ -34,17 +40,23 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
+    "core",
     "accounts",
     "children",
     "routines",
     "sleep",
     "stars",
+    "content",
+    "course",
+    "billing",
     "sync",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "core.middleware.limit_request_size",
+    "core.middleware.format_django_errors",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -82,6 +94,8 @@ AUTH_PASSWORD_VALIDATORS = [
 TIME_ZONE = "UTC"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
+SYNC_PAGE_SIZE = 1000
+
 STATIC_URL = "static/"
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -89,8 +103,11 @@ REST_FRAMEWORK: dict[str, Any] = {
         "rest_framework_simplejwt.authentication.JWTAuthentication",
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.DepthLimitedJsonParser"],
+    "DEFAULT_THROTTLE_CLASSES": ["core.throttles.AccountThrottle"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    # An error may quote a lone surrogate from the request, which has no UTF-8 encoding.
+    "UNICODE_JSON": False,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.errors.handle_exception",
 }
@@ -98,7 +115,37 @@ REST_FRAMEWORK: dict[str, Any] = {
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=730),
+    # A password change invalidates all access tokens at once.
+    "CHECK_REVOKE_TOKEN": True,
 }
+
+DATA_UPLOAD_MAX_MEMORY_SIZE = 4 * 1024 * 1024
+
+# The number of reverse proxies in front of the server that append to X-Forwarded-For.
+TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", 1)
+
+# (request count, window) by scope.
+RATE_LIMITS = {
+    "account": (600, timedelta(minutes=1)),
+    "address": (600, timedelta(minutes=1)),
+    "credentials_by_address": (100, timedelta(minutes=15)),
+    "password_by_email_and_address": (20, timedelta(minutes=15)),
+    # Higher than one address can reach, so that one address cannot lock an account.
+    "password_by_email": (120, timedelta(hours=1)),
+    "reset_codes_by_hour": (5, timedelta(hours=1)),
+    "reset_codes_by_day": (10, timedelta(days=1)),
+    # The window is also the lifetime of a reset code.
+    "reset_attempts": (5, timedelta(minutes=15)),
+}
+
+# Apple sign-in is disabled while APPLE_CLIENT_ID is empty.
+APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", "")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", "")
+APPLE_KEY_ID = env.str("APPLE_KEY_ID", "")
+APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", "", multiline=True)
+APPLE_REDIRECT_URI = env.str("APPLE_REDIRECT_URI", "")
+APPLE_AUTH_URL = "https://appleid.apple.com/auth"
+APPLE_GATEWAY = "accounts.apple_gateway.AppleGateway"
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Moonstep API",
@@ -110,3 +157,12 @@ SPECTACULAR_SETTINGS = {
 }
 
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "enqueue-due-deliveries": {"task": "course.tasks.enqueue_due_deliveries", "schedule": 30},
+}
+
+# The course is described as certified only if COURSE_PROVIDER and COURSE_ID are both set.
+COURSE_PROVIDER = env.str("COURSE_PROVIDER", "")
+COURSE_ID = env.str("COURSE_ID", "")
+# Printed on a certificate whose receipt states no price, such as "79.00 EUR".
+COURSE_FEE = env.str("COURSE_FEE", "")

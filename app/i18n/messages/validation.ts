@@ -7,11 +7,15 @@ export const en = {
   password_too_common: 'That password is too easy to guess.',
   password_entirely_numeric: 'Use more than just digits.',
   password_too_similar: 'That password is too close to your e-mail address.',
+  password_incorrect: 'That is not your current password.',
+  resetCode: 'Enter the 6 digits from the e-mail.',
   childAge: 'Moonstep is for children from 0 to 12 years.',
+  rewardCost: 'Enter a whole number from 1 to 100.',
   noSteps: 'Add at least one step.',
   onsetBeforeBedtime: 'Falling asleep can’t be before bedtime.',
   wakeBeforeOnset: 'Waking up can’t be before falling asleep.',
   wakeInFuture: 'That wake time is still in the future.',
+  unprintable_name: 'Some characters can’t be printed. Spell your name as on your insurance card.',
 };
 
 export const de: typeof en = {
@@ -23,9 +27,14 @@ export const de: typeof en = {
   password_too_common: 'Dieses Passwort ist zu leicht zu erraten.',
   password_entirely_numeric: 'Verwende nicht nur Ziffern.',
   password_too_similar: 'Dieses Passwort ähnelt deiner E-Mail-Adresse zu sehr.',
+  password_incorrect: 'Das ist nicht dein aktuelles Passwort.',
+  resetCode: 'Gib die 6 Ziffern aus der E-Mail ein.',
   childAge: 'Moonstep ist für Kinder von 0 bis 12 Jahren.',
+  rewardCost: 'Gib eine ganze Zahl von 1 bis 100 ein.',
   noSteps: 'Füge mindestens einen Schritt hinzu.',
   onsetBeforeBedtime: 'Das Einschlafen kann nicht vor dem Zubettgehen liegen.',
   wakeBeforeOnset: 'Das Aufwachen kann nicht vor dem Einschlafen liegen.',
   wakeInFuture: 'Diese Aufwachzeit liegt noch in der Zukunft.',
+  unprintable_name:
+    'Einige Zeichen sind nicht druckbar. Schreib deinen Namen wie auf deiner Versichertenkarte.',
 };
