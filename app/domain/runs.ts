@@ -1,11 +1,10 @@
-import { subHours } from 'date-fns/subHours';
-
 import type { Draft, Instant, Routine, RoutineRun, RoutineStep } from './records';
 import { sumTimerMinutes } from './routines';
-import { combineDateAndTime, MS_PER_MINUTE, toIsoDate } from './time';
+import { combineDateAndTime, MS_PER_MINUTE, shiftIsoDate, toClockTime, toIsoDate } from './time';
 import { startTimer, type Timer } from './timer';
 
 const RESUME_WINDOW_MS = 3 * 60 * MS_PER_MINUTE;
+const DAY_START_TIME = '06:00';
 
 /** `play` takes the steps in order and starts their timers. `checklist` does neither. */
 export type RunMode = 'play' | 'checklist';
@@ -54,7 +53,7 @@ export function createRun(
   return mode === 'play' ? startStepTimer(run, 0, now) : run;
 }
 
-/** Play mode: the steps before `stepIndex` are completed, and its timer starts from the top. */
+/** Play mode: the steps before `stepIndex` are completed, and its timer restarts. */
 export function moveToStep(run: ActiveRun, stepIndex: number, now: Date): ActiveRun {
   return {
     ...startStepTimer(run, stepIndex, now),
@@ -96,10 +95,11 @@ export function getElapsedMinutes(run: ActiveRun, remainingSeconds: number): num
 
 /** Returns the latest 06:00, so that a run after midnight belongs to the evening before. */
 export function getRoutineDayStart(now: Date): Instant {
-  return combineDateAndTime(toIsoDate(subHours(now, 6)), '06:00').toISOString();
+  const date = shiftIsoDate(toIsoDate(now), toClockTime(now) < DAY_START_TIME ? -1 : 0);
+  return combineDateAndTime(date, DAY_START_TIME).toISOString();
 }
 
-/** A run that was put aside for longer than the resume window ends at its last step's time. */
+/** A stale run ends at its last step's time. */
 export function toRoutineRun(run: ActiveRun, now: Date): Draft<RoutineRun> {
   const endMs = isRunStale(run, now) ? Date.parse(run.lastStepAt) : now.getTime();
   return {

@@ -19,7 +19,7 @@ interface RunInProgressProps {
   onChange: (run: ActiveRun) => void;
 }
 
-/** What play mode and the checklist share: the alarm, the lit screen and the exit question. */
+/** What play mode and the checklist share: the alarm, keep-awake and the exit prompt. */
 export function RunInProgress({ run, onChange }: RunInProgressProps) {
   const { t } = useTranslation();
   const endRun = useEndActiveRun();
