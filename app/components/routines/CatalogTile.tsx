@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { IconDisc } from '@/app/components/ui/IconDisc';
 import { Text } from '@/app/components/ui/Text';
@@ -17,6 +17,7 @@ interface CatalogTileProps {
 
 export function CatalogTile({ catalogKey, position, isDisabled, onPress }: CatalogTileProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { icon, color, timerMinutes } = STEP_CATALOG[catalogKey];
   const title = t(`routines.catalog.${catalogKey}`);
   const isSelected = position !== null;
@@ -27,7 +28,7 @@ export function CatalogTile({ catalogKey, position, isDisabled, onPress }: Catal
       aria-label={title}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-w-[30%] grow items-center rounded-control border-2 bg-surfaceInset px-1 py-2.5 active:opacity-70 ${isSelected ? 'border-primary' : 'border-transparent'} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`${fontScale > 1.15 ? 'basis-[45%]' : 'basis-[30%]'} grow items-center rounded-control border-2 bg-surfaceInset px-0.5 py-2.5 active:opacity-70 ${isSelected ? 'border-primary' : 'border-transparent'} ${isDisabled ? 'opacity-40' : ''}`}
     >
       <IconDisc icon={icon} color={color} size={48} />
       <Text variant="caption" className="mt-1.5 text-center font-strong">

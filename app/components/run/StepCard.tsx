@@ -17,7 +17,9 @@ import { useAnnouncement } from '@/app/hooks/useAnnouncement';
 import { useIsSpeechEnabled } from '@/app/hooks/useSoundSettings';
 import { useSpokenText } from '@/app/hooks/useSpokenText';
 
+const RESERVED_HEIGHT = 416;
 const LONG_TITLE_LENGTH = 18;
+const COMPACT_DISC_SIZE = 220;
 
 interface StepCardProps {
   step: RoutineStep;
@@ -42,13 +44,14 @@ export function StepCard({ step, timer, onPrevious }: StepCardProps) {
   const { t } = useTranslation();
   const { title, icon, color } = getStepAppearance(step, t);
   const isTitleLong = title.length > LONG_TITLE_LENGTH;
-  const discSize = useDiscSize(isTitleLong ? 424 : 400);
+  const discSize = useDiscSize(RESERVED_HEIGHT + (isTitleLong ? 24 : 0));
+  const isCompact = discSize < COMPACT_DISC_SIZE;
   useSpokenText(title);
   useAnnouncement(title);
 
   return (
-    <Card className="grow gap-0 p-3">
-      <View className="grow items-center justify-center gap-3 pt-3">
+    <Card className="gap-0 p-3">
+      <View className={`items-center ${isCompact ? 'gap-2 pt-3' : 'gap-5 pt-8'}`}>
         {timer ? (
           <TimerDisc timer={timer} color={color} size={discSize}>
             <Icon name={icon} color={color} size={Math.round(discSize * 0.42)} />
@@ -58,7 +61,7 @@ export function StepCard({ step, timer, onPrevious }: StepCardProps) {
         )}
         <Text
           role="heading"
-          variant={isTitleLong || discSize < 220 ? 'title' : 'figure'}
+          variant={isTitleLong || isCompact ? 'title' : 'figure'}
           className={`text-center ${isTitleLong ? 'text-[24px] leading-[30px]' : ''}`}
         >
           {title}

@@ -55,7 +55,7 @@ export function RunningTimer({ timer, onChange }: RunningTimerProps) {
         </TapGuard>
       }
     >
-      <Card className="grow justify-center py-6">
+      <Card className="py-5">
         <TimerFace timer={timer} color={colors.accent2} size={discSize} />
       </Card>
     </Screen>

@@ -4,6 +4,7 @@ import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { Header } from '@/app/components/ui/Header';
 import { Screen } from '@/app/components/ui/Screen';
+import { TapGuard } from '@/app/components/ui/TapGuard';
 import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
 import { type Setting, useSetting } from '@/app/context/SettingsContext';
@@ -31,11 +32,13 @@ export function TimerSetup({ onStart }: { onStart: (timer: Timer) => void }) {
     <Screen
       header={<Header title={t('timer.title')} trailing={<MuteButton />} />}
       footer={
-        <Button
-          icon="play"
-          label={t('timer.start')}
-          onPress={() => onStart(startTimer(minutes, Date.now()))}
-        />
+        <TapGuard>
+          <Button
+            icon="play"
+            label={t('timer.start')}
+            onPress={() => onStart(startTimer(minutes, Date.now()))}
+          />
+        </TapGuard>
       }
     >
       <Card className="items-center py-5">
@@ -45,7 +48,7 @@ export function TimerSetup({ onStart }: { onStart: (timer: Timer) => void }) {
           </Text>
         </TimerDisc>
       </Card>
-      <Card className="px-3">
+      <Card className="p-3.5">
         <DurationPicker minutes={minutes} onChange={setMinutes} />
       </Card>
     </Screen>

@@ -16,7 +16,7 @@ export const en = {
   all: 'All routines',
   listTitle: '{{name}}’s routines',
   newTitle: 'New routine',
-  newHint: 'For weekends, trips or late evenings',
+  newHint: 'For weekends or trips',
   editTitle: 'Edit routine',
   viewTitle: 'View routine',
   view: 'View',

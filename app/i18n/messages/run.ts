@@ -12,7 +12,7 @@ export const en = {
   finishedAt: 'Finished at {{time}}',
   playMode: {
     title: 'Play mode',
-    subtitle: 'One big picture for each step',
+    subtitle: 'Big pictures, step by step',
   },
   exit: {
     title: 'End the routine early?',
