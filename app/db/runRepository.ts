@@ -57,6 +57,6 @@ export async function recordBoardRun(
   now: Date,
 ): Promise<void> {
   if (await findCompletedRun(db, routine, getRoutineDayStart(now))) return;
-  const run = completeAllSteps(createRun(runId, routine, now));
+  const run = completeAllSteps(createRun(runId, routine, now, 'checklist'));
   await saveRecords(db, 'routineRun', [toRoutineRun(run, now)], now);
 }

@@ -31,12 +31,7 @@ export function startStepTimer(run: ActiveRun, stepIndex: number, now: Date): Ac
   return { ...run, stepIndex, timer: minutes ? startTimer(minutes, now.getTime()) : null };
 }
 
-export function createRun(
-  id: string,
-  routine: Routine,
-  now: Date,
-  mode: RunMode = 'play',
-): ActiveRun {
+export function createRun(id: string, routine: Routine, now: Date, mode: RunMode): ActiveRun {
   const run = {
     id,
     childId: routine.childId,

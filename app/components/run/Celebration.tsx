@@ -21,6 +21,7 @@ import { useSpokenText } from '@/app/hooks/useSpokenText';
 import { useIsStarPlanActive } from '@/app/hooks/useStarPlan';
 
 const RISE_DURATION_MS = 1600;
+const COMPACT_WINDOW_HEIGHT = 700;
 
 /** The moon rises once and then rests. Reanimated skips the motion under reduce-motion. */
 function RisingMoon({ size }: { size: number }) {
@@ -43,6 +44,7 @@ export function Celebration({ child, stepCount }: { child: Child; stepCount: num
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const isStarPlanActive = useIsStarPlanActive(child.id);
   const title = t('run.wellDone', { name: child.name });
   useSpokenText(title);
@@ -52,13 +54,13 @@ export function Celebration({ child, stepCount }: { child: Child; stepCount: num
     <Screen backdrop="hero">
       <View
         className="items-center gap-1 pb-3"
-        style={{ paddingTop: height > 700 ? height * 0.08 : 0 }}
+        style={{ paddingTop: isCompact ? 0 : height * 0.08 }}
       >
-        <RisingMoon size={height * (height > 700 ? 0.26 : 0.2)} />
+        <RisingMoon size={height * (isCompact ? 0.2 : 0.26)} />
         <Text
           role="heading"
           variant="title"
-          className="mt-2 text-center text-[34px] leading-[42px]"
+          className={`mt-2 px-5 text-center ${isCompact ? 'text-[26px]' : 'text-[34px] leading-[42px]'}`}
         >
           {title}
         </Text>

@@ -17,7 +17,7 @@ import { useAnnouncement } from '@/app/hooks/useAnnouncement';
 import { useIsSpeechEnabled } from '@/app/hooks/useSoundSettings';
 import { useSpokenText } from '@/app/hooks/useSpokenText';
 
-const RESERVED_HEIGHT = 416;
+const RESERVED_HEIGHT = 408;
 const LONG_TITLE_LENGTH = 18;
 const COMPACT_DISC_SIZE = 220;
 

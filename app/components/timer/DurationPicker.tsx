@@ -5,7 +5,7 @@ import { Chip } from '@/app/components/ui/Chip';
 import { Stepper } from '@/app/components/ui/Stepper';
 import { MAX_TIMER_MINUTES } from '@/app/domain/timer';
 
-const PRESET_MINUTES = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60];
+const PRESET_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60];
 
 interface DurationPickerProps {
   minutes: number;
@@ -26,10 +26,10 @@ export function DurationPicker({ minutes, onChange }: DurationPickerProps) {
       <View
         role="radiogroup"
         aria-label={t('timer.minutes')}
-        className="-mx-0.5 flex-row flex-wrap gap-y-2"
+        className="-mx-1 flex-row flex-wrap gap-y-2"
       >
         {PRESET_MINUTES.map((preset) => (
-          <View key={preset} className="min-w-[20%] px-0.5">
+          <View key={preset} className="min-w-[25%] px-1">
             <Chip
               label={String(preset)}
               isSelected={preset === minutes}

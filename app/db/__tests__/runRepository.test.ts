@@ -28,21 +28,23 @@ beforeEach(async () => {
 });
 
 test('a run in progress queues no op', async () => {
-  await database.write((db) => startActiveRun(db, createRun('first', routine, NOW)));
+  await database.write((db) => startActiveRun(db, createRun('first', routine, NOW, 'play')));
 
   expect(await database.read(countOps)).toBe(0);
 });
 
 test('a second start keeps the run in progress', async () => {
-  await database.write((db) => startActiveRun(db, createRun('first', routine, NOW)));
+  await database.write((db) => startActiveRun(db, createRun('first', routine, NOW, 'play')));
 
-  const run = await database.write((db) => startActiveRun(db, createRun('second', routine, NOW)));
+  const run = await database.write((db) =>
+    startActiveRun(db, createRun('second', routine, NOW, 'play')),
+  );
 
   expect(run.id).toBe('first');
 });
 
 test("the routine in progress is tonight's routine", async () => {
-  await database.write((db) => startActiveRun(db, createRun('first', weekend, NOW)));
+  await database.write((db) => startActiveRun(db, createRun('first', weekend, NOW, 'play')));
 
   expect(await database.read((db) => findTonightRoutine(db, CHILD_ID))).toEqual(weekend);
 });

@@ -94,7 +94,7 @@ export const de: typeof en = {
   all: 'Alle Routinen',
   listTitle: 'Routinen für {{name}}',
   newTitle: 'Neue Routine',
-  newHint: 'Fürs Wochenende oder unterwegs',
+  newHint: 'Etwa für unterwegs',
   editTitle: 'Routine bearbeiten',
   viewTitle: 'Routine ansehen',
   view: 'Ansehen',

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Database } from '@/app/db/database';
-import { listAllRecords } from '@/app/db/recordStore';
+import { listAllRecords, storeRecords } from '@/app/db/recordStore';
 import { buildRoutine, buildStep } from '@/test/records';
 import { enterText, pressControl, renderApp } from '@/test/renderApp';
 
@@ -127,4 +127,20 @@ test('removes a step', async () => {
   await pressControl('Remove step');
 
   expect(listStepTitles()).toEqual(['Pyjamas', 'Story']);
+});
+
+test('reopens with the saved steps, not with those of an earlier read', async () => {
+  const routine = buildRoutine();
+  const { database } = await renderApp({ records: { routine: [routine] } });
+  await screen.findByRole('button', { name: 'Edit routine' });
+  // The app's queries are not notified of this connection's commit, so their cache stays outdated.
+  await act(() =>
+    database.write((db) =>
+      storeRecords(db, 'routine', [{ ...routine, steps: [buildStep('cuddle')] }]),
+    ),
+  );
+
+  await pressControl('Edit routine');
+
+  expect(listStepTitles()).toEqual(['Cuddle']);
 });

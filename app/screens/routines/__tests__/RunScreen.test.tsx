@@ -143,7 +143,11 @@ describe('on Home', () => {
     ['No, we stopped early', 'aborted'],
   ])('"%s" ends a stale run as %s at its last step', async (answer, status) => {
     const lastStepAt = new Date('2027-01-09T19:20:00+01:00');
-    const run = moveToStep(createRun('run', routine, new Date('2027-01-09T19:00')), 2, lastStepAt);
+    const run = moveToStep(
+      createRun('run', routine, new Date('2027-01-09T19:00'), 'play'),
+      2,
+      lastStepAt,
+    );
     const { database } = await renderApp({ seedDatabase: (db) => saveActiveRun(db, run) });
 
     await pressControl(answer);
