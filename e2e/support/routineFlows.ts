@@ -24,7 +24,7 @@ export async function createFirstRoutine(device: Device, catalogKeys: CatalogKey
 }
 
 /** Starts on Home, and ends on the celebration. Works in play mode and in the checklist. */
-export async function completeSteps(device: Device, stepCount: number): Promise<void> {
+async function completeSteps(device: Device, stepCount: number): Promise<void> {
   const { t, page } = device;
   await device.pressControl(t('routines.start'));
   const uncheckedStep = page.getByRole('checkbox', { checked: false }).first();
