@@ -1,6 +1,6 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, asc, between, desc, eq } from 'drizzle-orm';
 
-import type { SleepEntry } from '@/app/domain/records';
+import type { IsoDate, SleepEntry } from '@/app/domain/records';
 
 import type { Executor } from './database';
 import { sleepEntries } from './schema/records';
@@ -17,4 +17,20 @@ export function listLatestSleepEntries(
     .where(eq(sleepEntries.childId, childId))
     .orderBy(desc(sleepEntries.night))
     .limit(limit);
+}
+
+/** Returns the child's entries from `firstNight` to `lastNight` inclusive, oldest first. */
+export function listSleepEntriesInRange(
+  db: Executor,
+  childId: string,
+  firstNight: IsoDate,
+  lastNight: IsoDate,
+): Promise<SleepEntry[]> {
+  return db
+    .select()
+    .from(sleepEntries)
+    .where(
+      and(eq(sleepEntries.childId, childId), between(sleepEntries.night, firstNight, lastNight)),
+    )
+    .orderBy(asc(sleepEntries.night));
 }

@@ -1,6 +1,6 @@
 import { v5 as uuidV5 } from 'uuid';
 
-import type { ClockTime, IsoDate, SleepEntry } from './records';
+import type { ClockTime, Instant, IsoDate, SleepEntry } from './records';
 import {
   combineDateAndTime,
   getMinutesBetween,
@@ -80,4 +80,28 @@ export function getTotalSleepMinutes(night: NightInstants): number {
 /** Returns the time to fall asleep, or null for an imported night without a bedtime. */
 export function getLatencyMinutes(night: NightInstants): number | null {
   return night.bedtime === null ? null : getMinutesBetween(night.bedtime, night.onsetAt);
+}
+
+/**
+ * Clock times as minutes since 00:00 on the night's date, so that they stay in order across
+ * midnight: 23:50 is 1430, and 00:10 is 1450.
+ */
+export interface NightSpan {
+  bedtime: number | null;
+  onset: number;
+  wake: number;
+}
+
+export function getNightSpan(entry: NightInstants & { night: IsoDate }): NightSpan {
+  const toNightMinutes = (instant: Instant, utcOffset: number) =>
+    Math.floor((Date.parse(instant) - Date.parse(entry.night)) / MS_PER_MINUTE) + utcOffset;
+  const { bedtime, bedtimeUtcOffset } = entry;
+  return {
+    bedtime:
+      bedtime === null || bedtimeUtcOffset === null
+        ? null
+        : toNightMinutes(bedtime, bedtimeUtcOffset),
+    onset: toNightMinutes(entry.onsetAt, entry.onsetUtcOffset),
+    wake: toNightMinutes(entry.wakeAt, entry.wakeUtcOffset),
+  };
 }
