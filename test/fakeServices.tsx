@@ -6,6 +6,7 @@ import type { PickerOptions } from '@/app/services/dateTimePicker';
 import type { SecureStore } from '@/app/services/secureStore';
 import type { Services } from '@/app/services/services';
 
+import { createFakeDocuments } from './fakeDocuments';
 import { createFakeAdapter } from './fakeHttp';
 import { createMemorySqlite } from './memorySqlite';
 
@@ -32,7 +33,7 @@ export function createFakeServices(): Services {
     apiUrl: 'http://api.invalid',
     billing: unavailableBilling,
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
-    documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },
+    documents: createFakeDocuments(),
     httpAdapter: createFakeAdapter(() => null),
     secureStore: createMemorySecureStore(),
     sqlite: createMemorySqlite(),

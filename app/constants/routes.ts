@@ -28,6 +28,7 @@ export type StackRoutes = {
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
+  SleepImport: undefined;
 
   // Store and course
   Store: undefined;

@@ -13,7 +13,7 @@ import {
 /** A bedtime before this clock time belongs to the evening before. */
 const NIGHT_BOUNDARY: ClockTime = '06:00';
 const MAX_LATENCY_MS = 6 * 60 * MS_PER_MINUTE;
-const MAX_TIME_IN_BED_MS = 18 * 60 * MS_PER_MINUTE;
+export const MAX_TIME_IN_BED_MS = 18 * 60 * MS_PER_MINUTE;
 
 export interface NightClockTimes {
   night: IsoDate;

@@ -1,12 +1,14 @@
 import * as auth from './messages/auth';
 import * as children from './messages/children';
 import * as common from './messages/common';
+import * as documents from './messages/documents';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
+import * as sleepImport from './messages/sleepImport';
 import * as stars from './messages/stars';
 import * as store from './messages/store';
 import * as sync from './messages/sync';
@@ -20,12 +22,14 @@ export function getMessages(language: Language) {
     auth: auth[language],
     children: children[language],
     common: common[language],
+    documents: documents[language],
     errors: errors[language],
     home: home[language],
     learn: learn[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],
+    sleepImport: sleepImport[language],
     stars: stars[language],
     store: store[language],
     sync: sync[language],

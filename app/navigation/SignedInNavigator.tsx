@@ -1,5 +1,6 @@
 import { BoardScreen } from '@/app/screens/documents/BoardScreen';
 import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
+import { SleepImportScreen } from '@/app/screens/documents/SleepImportScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RunScreen } from '@/app/screens/routines/RunScreen';
 import { NightFormScreen } from '@/app/screens/sleep/NightFormScreen';
@@ -19,6 +20,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="NightForm" component={NightFormScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="SleepData" component={SleepDataScreen} />
+        <Stack.Screen name="SleepImport" component={SleepImportScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
