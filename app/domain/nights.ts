@@ -3,11 +3,15 @@ import { v5 as uuidV5 } from 'uuid';
 import type { ClockTime, Instant, IsoDate, SleepEntry } from './records';
 import {
   combineDateAndTime,
+  getClockTimeAtOffset,
   getMinutesBetween,
   getUtcOffset,
+  MINUTES_PER_DAY,
   MS_PER_MINUTE,
   shiftIsoDate,
+  toClockTime,
   toIsoDate,
+  toMinutesOfDay,
 } from './time';
 
 /** A bedtime before this clock time belongs to the evening before. */
@@ -41,6 +45,33 @@ export function getLastNight(now: Date): IsoDate {
   return shiftIsoDate(toIsoDate(now), -1);
 }
 
+/** Returns the night that an evening or early-morning `date` belongs to. */
+export function getNightOf(date: Date): IsoDate {
+  return toClockTime(date) < NIGHT_BOUNDARY ? getLastNight(date) : toIsoDate(date);
+}
+
+/** Returns `nightCount` consecutive dates that end with `lastNight`, oldest first. */
+export function listNightsUntil(lastNight: IsoDate, nightCount: number): IsoDate[] {
+  return Array.from({ length: nightCount }, (_, index) =>
+    shiftIsoDate(lastNight, index + 1 - nightCount),
+  );
+}
+
+/** Returns the entries of the `nightCount` calendar nights that end with `lastNight`. */
+export function selectRecentEntries<Entry extends { night: IsoDate }>(
+  entries: Entry[],
+  lastNight: IsoDate,
+  nightCount: number,
+): Entry[] {
+  const firstNight = shiftIsoDate(lastNight, 1 - nightCount);
+  return entries.filter(({ night }) => night >= firstNight && night <= lastNight);
+}
+
+/** Resolves the `bedtime` of `night` in the device's time zone. */
+export function resolveBedtime(night: IsoDate, bedtime: ClockTime): Date {
+  return combineDateAndTime(bedtime < NIGHT_BOUNDARY ? shiftIsoDate(night, 1) : night, bedtime);
+}
+
 function findFirstOccurrence(time: ClockTime, notBefore: Date): Date {
   const date = toIsoDate(notBefore);
   const sameDay = combineDateAndTime(date, time);
@@ -49,8 +80,7 @@ function findFirstOccurrence(time: ClockTime, notBefore: Date): Date {
 
 /** Infers the dates of three clock times in the device's time zone, and validates their order. */
 export function resolveNight(times: NightClockTimes, now: Date): NightResolution {
-  const bedtimeDate = times.bedtime < NIGHT_BOUNDARY ? shiftIsoDate(times.night, 1) : times.night;
-  const bedtime = combineDateAndTime(bedtimeDate, times.bedtime);
+  const bedtime = resolveBedtime(times.night, times.bedtime);
   const onset = findFirstOccurrence(times.onset, bedtime);
   const wake = findFirstOccurrence(times.wake, new Date(onset.getTime() + 1));
 
@@ -103,5 +133,23 @@ export function getNightSpan(entry: NightInstants & { night: IsoDate }): NightSp
         : toNightMinutes(bedtime, bedtimeUtcOffset),
     onset: toNightMinutes(entry.onsetAt, entry.onsetUtcOffset),
     wake: toNightMinutes(entry.wakeAt, entry.wakeUtcOffset),
+  };
+}
+
+/** Converts `bedtime` to the scale of `NightSpan`. */
+export function toBedtimeMinutes(bedtime: ClockTime): number {
+  return toMinutesOfDay(bedtime) + (bedtime < NIGHT_BOUNDARY ? MINUTES_PER_DAY : 0);
+}
+
+/** Returns the clock times as they were entered, whatever the device's time zone. */
+export function getNightClockTimes(night: NightInstants) {
+  const { bedtime, bedtimeUtcOffset } = night;
+  return {
+    bedtime:
+      bedtime === null || bedtimeUtcOffset === null
+        ? null
+        : getClockTimeAtOffset(bedtime, bedtimeUtcOffset),
+    onset: getClockTimeAtOffset(night.onsetAt, night.onsetUtcOffset),
+    wake: getClockTimeAtOffset(night.wakeAt, night.wakeUtcOffset),
   };
 }

@@ -14,13 +14,17 @@ export interface SleepAverages {
   wake: ClockTime | null;
 }
 
-export const SLEEP_METRICS = ['totalSleepMinutes', 'latencyMinutes', 'wakings', 'quality'] as const;
-export type SleepMetric = (typeof SLEEP_METRICS)[number];
+export type SleepMetric = 'totalSleepMinutes' | 'latencyMinutes' | 'wakings' | 'quality';
 
 export function getMetricValue(entry: SleepEntry, metric: SleepMetric): number | null {
   if (metric === 'totalSleepMinutes') return getTotalSleepMinutes(entry);
   if (metric === 'latencyMinutes') return getLatencyMinutes(entry);
   return entry[metric];
+}
+
+/** Returns the time to fall asleep of each entry that has a bedtime. */
+export function listLatencies(entries: SleepEntry[]): number[] {
+  return entries.map(getLatencyMinutes).filter((latency) => latency !== null);
 }
 
 function getAverage(values: (number | null)[]): number | null {

@@ -12,6 +12,8 @@ export const en = {
   onsetBeforeBedtime: 'Falling asleep can’t be before bedtime.',
   wakeBeforeOnset: 'Waking up can’t be before falling asleep.',
   wakeInFuture: 'That wake time is still in the future.',
+  onsetRequired: 'Choose when your child fell asleep.',
+  qualityRequired: 'Choose the face that fits the night.',
 };
 
 export const de: typeof en = {
@@ -28,4 +30,6 @@ export const de: typeof en = {
   onsetBeforeBedtime: 'Das Einschlafen kann nicht vor dem Zubettgehen liegen.',
   wakeBeforeOnset: 'Das Aufwachen kann nicht vor dem Einschlafen liegen.',
   wakeInFuture: 'Diese Aufwachzeit liegt noch in der Zukunft.',
+  onsetRequired: 'Wähle, wann dein Kind eingeschlafen ist.',
+  qualityRequired: 'Wähle das Gesicht, das zur Nacht passt.',
 };

@@ -2,6 +2,7 @@ import { ChildHeader } from '@/app/components/children/ChildHeader';
 import { Greeting } from '@/app/components/home/Greeting';
 import { TonightCard } from '@/app/components/routines/TonightCard';
 import { LastNightCard } from '@/app/components/sleep/LastNightCard';
+import { TopRecommendation } from '@/app/components/sleep/recommendations/TopRecommendation';
 import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
 import { Screen } from '@/app/components/ui/Screen';
 import { useSelectedChild } from '@/app/context/SelectedChildContext';
@@ -18,6 +19,7 @@ export function HomeScreen() {
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <TopRecommendation child={child} />
         </>
       )}
     </Screen>
