@@ -6,6 +6,7 @@ import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
 import * as recommendations from './messages/recommendations';
+import * as legal from './messages/legal';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
@@ -27,6 +28,7 @@ export function getMessages(language: Language) {
     home: home[language],
     learn: learn[language],
     recommendations: recommendations[language],
+    legal: legal[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],
