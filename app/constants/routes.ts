@@ -15,6 +15,9 @@ export type StackRoutes = {
   SignIn: undefined;
   SignUp: undefined;
   Onboarding: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  ChildForm: { childId?: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
@@ -29,6 +32,8 @@ export type StackRoutes = {
   Board: { routineId: string };
   SleepData: undefined;
   SleepImport: undefined;
+  // Learn
+  Article: { slug: string };
 
   // Store and course
   Store: undefined;

@@ -1,3 +1,4 @@
+import * as analysis from './messages/analysis';
 import * as auth from './messages/auth';
 import * as children from './messages/children';
 import * as common from './messages/common';
@@ -5,6 +6,8 @@ import * as documents from './messages/documents';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
+import * as recommendations from './messages/recommendations';
+import * as legal from './messages/legal';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as sleep from './messages/sleep';
@@ -19,6 +22,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export function getMessages(language: Language) {
   return {
+    analysis: analysis[language],
     auth: auth[language],
     children: children[language],
     common: common[language],
@@ -26,6 +30,8 @@ export function getMessages(language: Language) {
     errors: errors[language],
     home: home[language],
     learn: learn[language],
+    recommendations: recommendations[language],
+    legal: legal[language],
     routines: routines[language],
     run: run[language],
     sleep: sleep[language],
