@@ -23,7 +23,10 @@ export type StackRoutes = {
 
   // Routines
   RoutineEditor: { routineId?: string };
+  Routines: undefined;
   Run: undefined;
+  RunHistory: undefined;
+  Timer: undefined;
 
   // Sleep
   NightForm: { night?: string };
@@ -34,6 +37,8 @@ export type StackRoutes = {
   SleepImport: undefined;
   // Learn
   Article: { slug: string };
+  // Stars and reminders
+  Reminders: undefined;
 
   // Store and course
   Store: undefined;

@@ -5,6 +5,7 @@ import * as common from './messages/common';
 import * as documents from './messages/documents';
 import * as errors from './messages/errors';
 import * as home from './messages/home';
+import * as icons from './messages/icons';
 import * as learn from './messages/learn';
 import * as recommendations from './messages/recommendations';
 import * as legal from './messages/legal';
@@ -15,6 +16,7 @@ import * as sleepImport from './messages/sleepImport';
 import * as stars from './messages/stars';
 import * as store from './messages/store';
 import * as sync from './messages/sync';
+import * as timer from './messages/timer';
 import * as validation from './messages/validation';
 
 export const LANGUAGES = ['en', 'de'] as const;
@@ -29,6 +31,7 @@ export function getMessages(language: Language) {
     documents: documents[language],
     errors: errors[language],
     home: home[language],
+    icons: icons[language],
     learn: learn[language],
     recommendations: recommendations[language],
     legal: legal[language],
@@ -39,6 +42,7 @@ export function getMessages(language: Language) {
     stars: stars[language],
     store: store[language],
     sync: sync[language],
+    timer: timer[language],
     validation: validation[language],
   };
 }
