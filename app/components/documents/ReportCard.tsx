@@ -15,7 +15,7 @@ import { useDocumentFonts } from '@/app/hooks/useDocumentFonts';
 import { useEntitlement } from '@/app/hooks/useEntitlement';
 import { useFormatters } from '@/app/hooks/useFormatters';
 import { useNow } from '@/app/hooks/useNow';
-import { useReportEntries } from '@/app/hooks/useReportEntries';
+import { useSleepEntriesInRange } from '@/app/hooks/useSleepEntries';
 
 import { buildReportHtml } from './html/reportHtml';
 import { PdfButtons } from './PdfButtons';
@@ -25,8 +25,12 @@ function ReportForm({ child }: { child: Child }) {
   const formatters = useFormatters();
   const readFonts = useDocumentFonts(['Display', 'Body', 'Strong']);
   const [nightCount, setNightCount] = useState<number>(REPORT_NIGHT_COUNTS[0]);
-  const period = getReportPeriod(nightCount, useNow());
-  const entries = useReportEntries(child.id, period);
+  const now = useNow();
+  const period = getReportPeriod(nightCount, now);
+  // One read serves every period, so that switching between them shows no loading state.
+  const { firstNight, lastNight } = getReportPeriod(Math.max(...REPORT_NIGHT_COUNTS), now);
+  const recentEntries = useSleepEntriesInRange(child.id, firstNight, lastNight);
+  const entries = recentEntries?.filter(({ night }) => night >= period.firstNight);
 
   const buildHtml = async () =>
     buildReportHtml(

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { type HeaderMatch, matchHeader } from './formats';
 import type { CsvRow, FormatId, ImportError } from './types';
 
-/** A delimiter with a space comes first, because Papa Parse ignores a quote after a space. */
+/** Those with a space come first, because an unquoted header also matches without the space. */
 const DELIMITERS = [', ', '; ', ',', ';', '\t'];
 const MAX_HEADER_ROW_NUMBER = 20;
 const HEADER_SEARCH_LENGTH = 20_000;
@@ -43,6 +43,16 @@ function findHeader(text: string): Header | undefined {
   return candidates.find(({ columnIndexes }) => columnIndexes.size === mostColumns);
 }
 
+/** Papa Parse ignores a quote that follows a space, so such padding is removed outside quotes. */
+function splitRows(text: string, paddedDelimiter: string): Papa.ParseResult<string[]> {
+  const delimiter = paddedDelimiter.charAt(0);
+  const unpaddedText =
+    paddedDelimiter === delimiter
+      ? text
+      : text.replace(new RegExp(`("[^"]*"|${delimiter}) *`, 'g'), '$1');
+  return Papa.parse<string[]>(unpaddedText, { delimiter, newline: '\n' });
+}
+
 function hasContent(cell: string): boolean {
   return cell.trim() !== '';
 }
@@ -67,7 +77,7 @@ export function parseTable(csvText: string): CsvTable | ImportError {
   const { format, delimiter, missingColumn } = header;
   if (missingColumn) return { code: 'missingColumn', format, column: missingColumn };
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = splitRows(text, delimiter);
   // An unbalanced quote joins the rows after it into one cell, so none of them can be trusted.
   if (errors[0]) return { code: 'brokenQuotes', rowNumber: (errors[0].row ?? 0) + 1 };
 
