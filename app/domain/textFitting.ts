@@ -14,7 +14,7 @@ function estimateCharacterWidth(character: string): number {
   if (/[ ijlrtf.,'!]/.test(character)) return 0.42;
   if (/[MWmw@%]/.test(character)) return 1.15;
   if (/[a-z0-9äöüß]/.test(character)) return 0.62;
-  return /[!-~ÄÖÜ]/.test(character) ? 0.8 : 1.3;
+  return /[!-~À-žά-ωа-я]/.test(character) ? 0.8 : 1.3;
 }
 
 function estimateWidth(text: string): number {

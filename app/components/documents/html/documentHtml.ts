@@ -33,7 +33,9 @@ const BASE_STYLES = `
 `;
 
 function formatFontFace([family, base64]: [string, string]): string {
-  return `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`;
+  // Beyond Latin-1, the display font composes letters such as "Ş" with a misplaced accent.
+  const range = family === 'Display' ? 'unicode-range: U+20-FF;' : '';
+  return `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); ${range} }`;
 }
 
 /** Returns a self-contained A4 document. */

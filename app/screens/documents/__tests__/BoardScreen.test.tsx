@@ -1,19 +1,20 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { deleteRecord } from '@/app/db/localWrites';
 import { createFakeDocuments } from '@/test/fakeDocuments';
-import { buildRoutine } from '@/test/records';
-import { pressControl, renderApp } from '@/test/renderApp';
+import { createFakeAdapter, type FakeServer } from '@/test/fakeHttp';
+import { buildRoutine, UPDATED_AT } from '@/test/records';
+import { advanceTime, pressControl, renderApp } from '@/test/renderApp';
 
 const ROUTINE = buildRoutine();
+const SYNC_RETRY_WAIT_MS = 60_000;
 
-async function openBoard() {
+async function openBoard(server: FakeServer = () => null) {
   const documents = createFakeDocuments();
-  const records = { routine: [ROUTINE] };
-  const { database } = await renderApp({ accessLevel: 'pro', records, services: { documents } });
+  const services = { documents, httpAdapter: createFakeAdapter(server) };
+  await renderApp({ accessLevel: 'pro', records: { routine: [ROUTINE] }, services });
   await pressControl('Edit routine');
   await pressControl('Print the board');
-  return { database, documents };
+  return { documents };
 }
 
 test('opens no print dialog while the share sheet is open', async () => {
@@ -35,10 +36,15 @@ test('says when the PDF cannot be created', async () => {
   expect(screen.getByText(/^The file could not be created/)).toBeOnTheScreen();
 });
 
-test('says when its routine has been deleted', async () => {
-  const { database } = await openBoard();
+test('says when sync deletes its routine', async () => {
+  const payload = { updatedAt: UPDATED_AT };
+  const changes = [{ entity: 'routine', recordId: ROUTINE.id, op: 'delete', payload }];
+  const body = { results: [], changes, epoch: 'epoch-1', cursor: 1, hasMore: false };
+  let isOnline = false;
+  await openBoard(({ url }) => (isOnline && url.endsWith('/sync') ? { body } : null));
 
-  await act(() => database.write((db) => deleteRecord(db, 'routine', ROUTINE.id, new Date())));
+  isOnline = true;
+  await advanceTime(SYNC_RETRY_WAIT_MS);
 
   expect(await screen.findByText('This routine was deleted')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AccessLevel } from '@/app/domain/entitlement';
 import type { SleepEntry } from '@/app/domain/records';
@@ -11,7 +11,7 @@ import { buildTrackerCsv } from '@/test/sleepCsvFixtures';
 async function openSleepData(accessLevel: AccessLevel, sleepEntry: SleepEntry[] = []) {
   const documents = createFakeDocuments();
   await renderApp({ accessLevel, records: { sleepEntry }, services: { documents } });
-  await pressControl(/Sleep/, 'tab');
+  fireEvent.press(await screen.findByText('Sleep'));
   await pressControl('Report, export and import');
   return documents;
 }
