@@ -15,7 +15,7 @@ export const en = {
   saving: 'Adding the nights',
   intro: {
     title: 'Bring {{name}}’s nights along',
-    message: 'Moonstep reads exports from Huckleberry, Baby Buddy and Baby Connect, and its own.',
+    message: 'Works with exports from Huckleberry, Baby Buddy, Baby Connect and Moonstep.',
     hints: {
       export: 'Export a CSV file in the other app and save it on this phone.',
       preview: 'You see what will be added before anything is saved.',
@@ -69,7 +69,7 @@ export const en = {
   done: {
     title_one: '1 night added',
     title_other: '{{count}} nights added',
-    message: '{{name}}’s diary is up to date.',
+    message: 'The import into {{name}}’s diary is complete.',
     openDiary: 'Open the diary',
   },
   errorTitle: 'This file can’t be imported',
@@ -93,14 +93,14 @@ export const en = {
 export const de: typeof en = {
   formats,
   title: 'Nächte importieren',
-  teaser: 'Aus einer anderen Schlaf-App oder einem Moonstep-Export',
+  teaser: 'Aus anderen Apps oder einem Export',
   chooseFile: 'Datei auswählen',
   chooseAnotherFile: 'Andere Datei auswählen',
   reading: 'Datei wird gelesen',
   saving: 'Nächte werden eingetragen',
   intro: {
-    title: 'Nimm die Nächte von {{name}} mit',
-    message: 'Moonstep liest Exporte aus Huckleberry, Baby Buddy und Baby Connect und die eigenen.',
+    title: 'Bisherige Nächte von {{name}} übernehmen',
+    message: 'Das geht mit Exporten aus Huckleberry, Baby Buddy, Baby Connect und Moonstep.',
     hints: {
       export: 'Exportiere in der anderen App eine CSV-Datei und speichere sie auf diesem Handy.',
       preview: 'Du siehst vor dem Speichern, was dazukommt.',
@@ -154,7 +154,7 @@ export const de: typeof en = {
   done: {
     title_one: '1 Nacht eingetragen',
     title_other: '{{count}} Nächte eingetragen',
-    message: 'Das Tagebuch von {{name}} ist auf dem neuesten Stand.',
+    message: 'Der Import ins Tagebuch von {{name}} ist fertig.',
     openDiary: 'Tagebuch öffnen',
   },
   errorTitle: 'Diese Datei lässt sich nicht importieren',

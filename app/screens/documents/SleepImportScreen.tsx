@@ -9,6 +9,7 @@ import { ImportProgress } from '@/app/components/sleepImport/ImportProgress';
 import { ImportQuestionCard } from '@/app/components/sleepImport/ImportQuestionCard';
 import { Button } from '@/app/components/ui/Button';
 import { EmptyState } from '@/app/components/ui/EmptyState';
+import { TapGuard } from '@/app/components/ui/TapGuard';
 import { useSelectedChild } from '@/app/context/SelectedChildContext';
 import type { Child } from '@/app/domain/records';
 import { useAnnouncement } from '@/app/hooks/useAnnouncement';
@@ -21,7 +22,13 @@ function ImportSuccess({ childName, addedCount }: { childName: string; addedCoun
   const openDiary = () => navigation.navigate('Tabs', { screen: 'Sleep' }, { pop: true });
   useAnnouncement(title);
   return (
-    <ImportFrame footer={<Button label={t('sleepImport.done.openDiary')} onPress={openDiary} />}>
+    <ImportFrame
+      footer={
+        <TapGuard>
+          <Button label={t('sleepImport.done.openDiary')} onPress={openDiary} />
+        </TapGuard>
+      }
+    >
       <EmptyState title={title} message={t('sleepImport.done.message', { name: childName })} />
     </ImportFrame>
   );

@@ -17,6 +17,16 @@ async function openBoard(server: FakeServer = () => null) {
   return { documents };
 }
 
+/** Opens the board offline, then lets a sync receive `replyFields`. */
+async function openBoardThenPull(replyFields: object): Promise<void> {
+  const reply = { results: [], changes: [], epoch: 'epoch-1', cursor: 1, hasMore: false };
+  const body = { ...reply, ...replyFields };
+  let isOnline = false;
+  await openBoard(({ url }) => (isOnline && url.endsWith('/sync') ? { body } : null));
+  isOnline = true;
+  await advanceTime(SYNC_RETRY_WAIT_MS);
+}
+
 test('opens no print dialog while the share sheet is open', async () => {
   const { documents } = await openBoard();
   documents.shareHtmlAsPdf.mockReturnValue(new Promise(() => undefined));
@@ -38,13 +48,19 @@ test('says when the PDF cannot be created', async () => {
 
 test('says when sync deletes its routine', async () => {
   const payload = { updatedAt: UPDATED_AT };
-  const changes = [{ entity: 'routine', recordId: ROUTINE.id, op: 'delete', payload }];
-  const body = { results: [], changes, epoch: 'epoch-1', cursor: 1, hasMore: false };
-  let isOnline = false;
-  await openBoard(({ url }) => (isOnline && url.endsWith('/sync') ? { body } : null));
 
-  isOnline = true;
-  await advanceTime(SYNC_RETRY_WAIT_MS);
+  await openBoardThenPull({
+    changes: [{ entity: 'routine', recordId: ROUTINE.id, op: 'delete', payload }],
+  });
 
   expect(await screen.findByText('This routine was deleted')).toBeOnTheScreen();
+});
+
+test('locks when Pro ends while it is open', async () => {
+  await openBoardThenPull({
+    entitlement: { tier: 'basic', source: 'none', expiresAt: UPDATED_AT },
+  });
+
+  expect(await screen.findByText('Print it with Pro')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });
