@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TopicId } from './topics';
+
 export type TabRoutes = {
   Home: undefined;
   Sleep: undefined;
@@ -30,6 +32,10 @@ export type StackRoutes = {
 
   // Learn
   Article: { slug: string };
+  ArticleSearch: undefined;
+  Quiz: { quizId: string };
+  SafeSleep: undefined;
+  Topic: { topicId: TopicId };
 
   // Store and course
   Store: undefined;

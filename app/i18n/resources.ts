@@ -5,8 +5,10 @@ import * as errors from './messages/errors';
 import * as home from './messages/home';
 import * as learn from './messages/learn';
 import * as legal from './messages/legal';
+import * as quiz from './messages/quiz';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
+import * as safeSleep from './messages/safeSleep';
 import * as sleep from './messages/sleep';
 import * as stars from './messages/stars';
 import * as store from './messages/store';
@@ -25,8 +27,10 @@ export function getMessages(language: Language) {
     home: home[language],
     learn: learn[language],
     legal: legal[language],
+    quiz: quiz[language],
     routines: routines[language],
     run: run[language],
+    safeSleep: safeSleep[language],
     sleep: sleep[language],
     stars: stars[language],
     store: store[language],

@@ -75,10 +75,13 @@ def load_library(directory: Path) -> list[Path]:
         raise LibraryError(f"{directory} is not a directory.")
     lock_catalog()
     skipped_paths = []
-    for model, suffix, load_item in [(Article, ".en.md", load_article), (Quiz, ".yaml", load_quiz)]:
+    for items, suffix, load_item in [
+        (Article.objects, ".en.md", load_article),
+        (Quiz.objects, ".yaml", load_quiz),
+    ]:
         for path in sorted(directory.glob(f"*/*{suffix}")):
             slug = path.name.removesuffix(suffix)
-            if model.objects.filter(id=slug, is_managed_by_loader=False).exists():
+            if items.filter(id=slug, is_managed_by_loader=False).exists():
                 skipped_paths.append(path)
                 continue
             try:

@@ -1,5 +1,6 @@
 import { ChildHeader } from '@/app/components/children/ChildHeader';
 import { Greeting } from '@/app/components/home/Greeting';
+import { InfantSafeSleepCard } from '@/app/components/learn/InfantSafeSleepCard';
 import { TonightCard } from '@/app/components/routines/TonightCard';
 import { LastNightCard } from '@/app/components/sleep/LastNightCard';
 import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
@@ -18,6 +19,7 @@ export function HomeScreen() {
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <InfantSafeSleepCard child={child} />
         </>
       )}
     </Screen>
