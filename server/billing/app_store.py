@@ -65,7 +65,7 @@ class AppStoreVerifier(ReceiptVerifier):
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise InvalidReceiptError("The leaf certificate has no elliptic-curve key.")
-        return jwt.decode(receipt, public_key, algorithms=["ES256"])
+        return jwt.decode(receipt, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
 
     def verify_chain(
         self, leaf: x509.Certificate, intermediate: x509.Certificate, signed_at: datetime

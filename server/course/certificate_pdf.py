@@ -43,6 +43,8 @@ NAME = ParagraphStyle("name", TITLE, fontName="DejaVuSerif", fontSize=20, leadin
 FOOTER = ParagraphStyle("footer", LEAD, fontSize=8.5, leading=12)
 
 COLUMN_WIDTHS = [55 * mm, 105 * mm]
+# A table otherwise refers to Helvetica, which is not embedded.
+CELL_FONT = ("FONTNAME", (0, 0), (-1, -1), "Nunito")
 
 
 def find_unprintable_characters(name: str) -> str:
@@ -91,6 +93,7 @@ def build_details_table(enrollment: CourseEnrollment, language: str) -> Table:
         for key, value in list_course_details(enrollment, language).items()
     ]
     style: list[Any] = [
+        CELL_FONT,
         ("VALIGN", (0, 0), (-1, -1), "TOP"),
         ("LINEABOVE", (0, 0), (-1, 0), 1.5, GOLD),
         ("LINEBELOW", (0, 0), (-1, -1), 0.5, LIGHT_GREY),
@@ -106,7 +109,11 @@ def build_blank_fields(language: str) -> Table:
         [build_paragraph(texts[key], LABEL), ""]
         for key in ["birth_date", "insurance_number", "signature"]
     ]
-    style: list[Any] = [("SPAN", (0, 0), (1, 0)), ("LINEBELOW", (1, 1), (1, -1), 0.7, GREY)]
+    style: list[Any] = [
+        CELL_FONT,
+        ("SPAN", (0, 0), (1, 0)),
+        ("LINEBELOW", (1, 1), (1, -1), 0.7, GREY),
+    ]
     return Table(rows, COLUMN_WIDTHS, rowHeights=11 * mm, style=style)
 
 

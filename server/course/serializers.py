@@ -76,9 +76,9 @@ class CertificateRecipientSerializer(serializers.Serializer[Any]):
         return composed_name
 
     def validate_email(self, email: str) -> str:
-        local_part = email.rpartition("@")[0]
-        if not (local_part.isascii() and local_part.isprintable()):
-            raise serializers.ValidationError("The local part must be printable ASCII.", "email")
+        # EmailField accepts control characters in a quoted local part, which SMTP cannot carry.
+        if not (email.isascii() and email.isprintable()):
+            raise serializers.ValidationError("Must be printable ASCII.")
         return email
 
 

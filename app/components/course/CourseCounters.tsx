@@ -20,7 +20,7 @@ function Counter({ label, fraction, color, hasQueuedWork }: CounterProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-1 gap-1.5">
-      <Text variant="label" className="text-[16px]">
+      <Text variant="label" className="text-[15px]">
         {label}
       </Text>
       <ProgressBar fraction={fraction} color={color} />
@@ -40,7 +40,7 @@ export function CourseCounters({ course }: { course: Enrollment }) {
   const labels = useCourseLabels(course);
   const queuedWork = useQueuedCourseWork();
   return (
-    <View className="flex-row gap-4">
+    <View className="flex-row gap-3">
       <Counter
         label={labels.quizzes}
         fraction={course.quizzesPassed / REQUIRED_QUIZ_COUNT}

@@ -16,19 +16,19 @@ export function InsurerSteps() {
         {t('course.insurer.title')}
       </Text>
       <InfoRow
-        icon="numeric-1"
+        icon="draw-pen"
         color={colors.accent3}
         title={t('course.insurer.certificate.title')}
         message={t('course.insurer.certificate.message')}
       />
       <InfoRow
-        icon="numeric-2"
+        icon="receipt-text"
         color={colors.accent3}
         title={t('course.insurer.invoice.title')}
         message={t(`course.insurer.invoice.${store}`)}
       />
       <InfoRow
-        icon="numeric-3"
+        icon="send"
         color={colors.accent3}
         title={t('course.insurer.submit.title')}
         message={t('course.insurer.submit.message')}

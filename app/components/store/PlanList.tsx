@@ -38,14 +38,12 @@ export function PlanList({ plans, selectedId, isDisabled, onSelect }: PlanListPr
               color={isSelected ? colors.primary : colors.textSecondary}
             />
             <View className="flex-1">
-              <View className="flex-row flex-wrap justify-between gap-x-3">
-                <Text variant="label">{t(`store.plans.${plan.id}.title`)}</Text>
-                <Text variant="label">{formatPrice(plan)}</Text>
-              </View>
+              <Text variant="label">{t(`store.plans.${plan.id}.title`)}</Text>
               <Text variant="caption" tone="secondary">
                 {t(`store.plans.${plan.id}.subtitle`, { monthlyPrice })}
               </Text>
             </View>
+            <Text variant="label">{formatPrice(plan)}</Text>
           </Pressable>
         );
       })}

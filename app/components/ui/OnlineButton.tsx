@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from './Button';
+import { colors } from '@/app/constants/theme';
 import { useIsOffline } from '@/app/hooks/useIsOffline';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface OnlineButtonProps {
   label: string;
@@ -11,21 +15,27 @@ interface OnlineButtonProps {
   isLoading?: boolean;
 }
 
-/** A screen's main button for an action that needs a connection. */
-export function OnlineButton({ label, isDisabled = false, ...button }: OnlineButtonProps) {
+/** A screen's main button for an action that needs a connection. Offline, a notice replaces it. */
+export function OnlineButton(props: OnlineButtonProps) {
   const { t } = useTranslation();
-  const needsConnection = useIsOffline() && !isDisabled;
-  const isInactive = isDisabled || needsConnection;
+  const isOffline = useIsOffline();
+  if (isOffline && !props.isDisabled) {
+    return (
+      <View
+        role="alert"
+        className="min-h-[54px] flex-row items-center justify-center gap-2 rounded-button bg-surfaceSolid px-4 py-2"
+      >
+        <Icon name="wifi-off" size={22} color={colors.primary} />
+        <Text variant="label" className="shrink">
+          {t('store.connectToContinue')}
+        </Text>
+      </View>
+    );
+  }
   return (
     // A disabled button is translucent, and its label would be unreadable on the clouds.
     <View className="rounded-button bg-surfaceSolid">
-      <Button
-        {...button}
-        variant={isInactive ? 'secondary' : 'primary'}
-        label={needsConnection ? t('store.connectToContinue') : label}
-        icon={needsConnection ? 'wifi-off' : undefined}
-        isDisabled={isInactive}
-      />
+      <Button {...props} variant={props.isDisabled ? 'secondary' : 'primary'} />
     </View>
   );
 }

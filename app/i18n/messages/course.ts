@@ -41,7 +41,7 @@ export const en = {
     noResendsLeft: 'All resends are used. You can always open the PDF here.',
     ready: {
       title: 'Your certificate is ready',
-      message: 'Tell us which name to print, and we’ll e-mail it to you as a PDF.',
+      message: 'Tell us which name to print, and we’ll send it to you as a PDF.',
     },
     queued: { title: 'Certificate on its way', message: 'For {{name}}, to {{email}}.' },
     delayed: {

@@ -17,7 +17,7 @@
     <article>
       <h2>{{ message.subject }}</h2>
       <p>To: {{ message.to|join:", " }}</p>
-      <pre>{{ message.body }}</pre>
+      <pre>{{ message.body|force_escape }}</pre>
       {% for attachment in message.attachments %}
       <p><a href="/dev/mailbox/{{ index }}/{{ forloop.counter0 }}">{{ attachment.filename }}</a></p>
       {% endfor %}
