@@ -49,6 +49,9 @@ export type StackRoutes = {
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
+  SleepImport: undefined;
+  // Learn
+  Article: { slug: string };
   // Stars and reminders
   Reminders: undefined;
 

@@ -13,6 +13,13 @@ import { CourseScreen } from '@/app/screens/course/CourseScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
+import { StandaloneTimerMonitor } from '@/app/components/timer/StandaloneTimerMonitor';
+import { BoardScreen } from '@/app/screens/documents/BoardScreen';
+import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
+import { SleepImportScreen } from '@/app/screens/documents/SleepImportScreen';
+import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
+import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
 import { RoutinesScreen } from '@/app/screens/routines/RoutinesScreen';
 import { RunHistoryScreen } from '@/app/screens/routines/RunHistoryScreen';
@@ -56,6 +63,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
         <Stack.Screen name="StarPlan" component={StarPlanScreen} />
         <Stack.Screen name="StarTaskForm" component={StarTaskFormScreen} />
+        <Stack.Screen name="SleepImport" component={SleepImportScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="CertificateForm" component={CertificateFormScreen} />

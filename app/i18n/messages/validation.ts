@@ -16,6 +16,8 @@ export const en = {
   wakeBeforeOnset: 'Waking up can’t be before falling asleep.',
   wakeInFuture: 'That wake time is still in the future.',
   unprintable_name: 'Some characters can’t be printed. Spell your name as on your insurance card.',
+  onsetRequired: 'Choose when your child fell asleep.',
+  qualityRequired: 'Choose the face that fits the night.',
 };
 
 export const de: typeof en = {
@@ -37,4 +39,6 @@ export const de: typeof en = {
   wakeInFuture: 'Diese Aufwachzeit liegt noch in der Zukunft.',
   unprintable_name:
     'Einige Zeichen sind nicht druckbar. Schreib deinen Namen wie auf deiner Versichertenkarte.',
+  onsetRequired: 'Wähle, wann dein Kind eingeschlafen ist.',
+  qualityRequired: 'Wähle das Gesicht, das zur Nacht passt.',
 };

@@ -5,6 +5,7 @@ import { ReminderPrompt } from '@/app/components/reminders/ReminderPrompt';
 import { AllRoutinesLink } from '@/app/components/routines/AllRoutinesLink';
 import { TonightCard } from '@/app/components/routines/TonightCard';
 import { LastNightCard } from '@/app/components/sleep/LastNightCard';
+import { TopRecommendation } from '@/app/components/sleep/recommendations/TopRecommendation';
 import { RejectionNotice } from '@/app/components/sync/RejectionNotice';
 import { SyncStatus } from '@/app/components/sync/SyncStatus';
 import { TimerButton } from '@/app/components/timer/TimerButton';
@@ -29,6 +30,7 @@ export function HomeScreen() {
           <RejectionNotice />
           <TonightCard childId={child.id} routine={routine} />
           <LastNightCard childId={child.id} />
+          <TopRecommendation child={child} />
           <CourseProgressCard />
           {routine && <ReminderPrompt child={child} />}
           <AllRoutinesLink childId={child.id} />
