@@ -6,7 +6,9 @@ import type { PickerOptions } from '@/app/services/dateTimePicker';
 import type { SecureStore } from '@/app/services/secureStore';
 import type { Services } from '@/app/services/services';
 
+import { createFakeDocuments } from './fakeDocuments';
 import { createFakeAdapter } from './fakeHttp';
+import { FakeNotifications } from './fakeNotifications';
 import { createMemorySqlite } from './memorySqlite';
 
 function FakePicker({ mode, value, onChange }: PickerOptions) {
@@ -30,10 +32,14 @@ function createMemorySecureStore(): SecureStore {
 export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.invalid',
+    appleSignIn: null,
     billing: unavailableBilling,
+    cues: { playChime: jest.fn(), vibrate: jest.fn(), speakText: jest.fn(), stopSpeech: jest.fn() },
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
-    documents: { printHtml: jest.fn(), shareHtmlAsPdf: jest.fn(), shareFile: jest.fn() },
+    documents: createFakeDocuments(),
     httpAdapter: createFakeAdapter(() => null),
+    openWebSocket: () => ({ send: jest.fn(), close: jest.fn() }),
+    notifications: new FakeNotifications(),
     secureStore: createMemorySecureStore(),
     sqlite: createMemorySqlite(),
   };
