@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 
 import { browserDateTimePicker } from './browser/dateTimePicker';
 import { browserDocuments } from './browser/documents';
+import { browserNotifications } from './browser/notifications';
 import { browserSecureStore } from './browser/secureStore';
+import { fakeAppleSignIn } from './fakes/appleSignIn';
 import { fakeBilling } from './fakes/billing';
 
 const isBrowser = Platform.OS === 'web';
@@ -22,11 +24,13 @@ function getApiUrl(): string {
 const browserServices: Partial<Services> = {
   dateTimePicker: browserDateTimePicker,
   documents: browserDocuments,
+  notifications: browserNotifications,
   secureStore: browserSecureStore,
 };
 
 export const devServices: Services = {
   ...createNativeServices(getApiUrl()),
+  appleSignIn: fakeAppleSignIn,
   billing: fakeBilling,
   ...(isBrowser && browserServices),
 };

@@ -1,4 +1,7 @@
+import { useId } from 'react';
+
 import { findTonightRoutine, listRoutines } from '@/app/db/routineRepository';
+import { activeRuns } from '@/app/db/schema/activeRuns';
 import { routineRuns, routines } from '@/app/db/schema/records';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -11,10 +14,20 @@ export function useRoutines(childId: string) {
   });
 }
 
+/** Never returns a cached result, which could predate the last save and would then fill a form. */
+export function useUncachedRoutines(childId: string) {
+  const instanceId = useId();
+  return useDatabaseQuery({
+    key: ['routines', childId, instanceId],
+    tables: [routines],
+    read: (db) => listRoutines(db, childId),
+  });
+}
+
 export function useTonightRoutine(childId: string) {
   return useDatabaseQuery({
     key: ['tonightRoutine', childId],
-    tables: [routines, routineRuns],
+    tables: [routines, routineRuns, activeRuns],
     read: (db) => findTonightRoutine(db, childId),
   });
 }

@@ -3,6 +3,7 @@ import type { Database } from '@/app/db/database';
 
 import { sendQuizAttempts } from './sendQuizAttempts';
 import { syncContent } from './syncContent';
+import { syncReceipts } from './syncReceipts';
 import { syncRecords } from './syncRecords';
 
 /** Runs every phase of one sync, in order. A rejection makes the scheduler retry all of them. */
@@ -10,4 +11,6 @@ export async function synchronize(database: Database, api: ApiClient): Promise<v
   await syncRecords(database, api);
   await syncContent(database, api, new Date());
   await sendQuizAttempts(database, api);
+  // Last, so that an unavailable store delays no other phase.
+  await syncReceipts(database, api);
 }
