@@ -10,6 +10,7 @@ import {
   pressCard,
   publishArticle,
   signInAsEditor,
+  withdrawArticle,
 } from './support/learnFlows';
 
 const createSlug = () => `article-${randomUUID().slice(0, 8)}`;
@@ -32,6 +33,9 @@ test('an article published in the admin is readable in the app, and again offlin
   await openTopic(device, 'keeping-it-up');
   await pressCard(device, slug);
   await expect(device.getText('Dim the lights.')).toBeVisible();
+
+  // All tests share one library.
+  await withdrawArticle(adminPage, slug);
 });
 
 test('an article withdrawn while it is open gives way to a notice', async ({
@@ -45,8 +49,7 @@ test('an article withdrawn while it is open gives way to a notice', async ({
   await openTopic(device, 'keeping-it-up');
   await pressCard(device, slug);
 
-  await adminPage.getByRole('button', { name: 'Withdraw' }).click();
-  await expect(adminPage.getByText(`“${slug}” is withdrawn.`)).toBeVisible();
+  await withdrawArticle(adminPage, slug);
   // The first sync of the next day refreshes the cache, and reconnecting starts that sync.
   await device.setOffline(true);
   await device.page.clock.setSystemTime(Date.now() + 25 * 60 * 60 * 1000);
@@ -78,12 +81,12 @@ test('a quiz passed offline counts for the course after reconnecting', async ({ 
   });
   const purchase = { store: 'dev', productId: 'course', receipt, timeZone: TIME_ZONE };
   await postJson('/purchases', purchase, session);
-  const quiz = await fetchQuiz(device, session, 'falling-asleep');
   await device.launchApp(session);
-  await openTopic(device, 'falling-asleep');
+  const quiz = await fetchQuiz(device, session, 'night-wakings');
+  await openTopic(device, 'night-wakings');
   await device.setOffline(true);
 
-  await pressCard(device, 'Quiz: Falling asleep');
+  await pressCard(device, 'Quiz: Night wakings');
   await finishQuiz(device, quiz.questions, true);
   await expect(device.getText(t('quiz.result.creditPending'))).toBeVisible();
   await device.setOffline(false);

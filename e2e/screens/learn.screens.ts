@@ -53,13 +53,10 @@ test('first download, search and expiry', async ({ device, t }) => {
 });
 
 test('topic, reader and quiz', async ({ device, t }) => {
-  const session = await device.launchWithAccount('pro');
+  const session = await device.launchWithAccount('active-course');
   const { title, questions } = await fetchQuiz(device, session, 'falling-asleep');
   await openTopic(device, 'falling-asleep');
-  await device.page
-    .getByText(t('learn.readingTime', { minutes: 3 }))
-    .first()
-    .click();
+  await device.pressControl(/^(Falling asleep with less help|Mit weniger Hilfe einschlafen)/);
   await expect(device.getText(t('learn.readNext'))).toBeVisible();
   await captureScreen(device, 'article');
   await device.getText('3.').scrollIntoViewIfNeeded();

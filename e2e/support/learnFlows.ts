@@ -60,6 +60,12 @@ export async function signInAsEditor(page: Page): Promise<void> {
   await expect(page.getByRole('link', { name: 'Articles' })).toBeVisible();
 }
 
+/** `page` must show the article's form. */
+export async function withdrawArticle(page: Page, slug: string): Promise<void> {
+  await page.getByRole('button', { name: 'Withdraw' }).click();
+  await expect(page.getByText(`“${slug}” is withdrawn.`)).toBeVisible();
+}
+
 /** Leaves `page` on the article's form. */
 export async function publishArticle(page: Page, slug: string, body: string): Promise<void> {
   await page.goto(`${API_URL}/admin/content/article/add/`);

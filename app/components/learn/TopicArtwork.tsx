@@ -24,9 +24,10 @@ export function TopicArtwork({ icon, color, iconSize = 56, className }: TopicArt
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <G fill={colors.textPrimary} opacity={0.4}>
-            <Circle cx="6%" cy="108%" r="28%" />
-            <Circle cx="36%" cy="114%" r="22%" />
-            <Circle cx="92%" cy="110%" r="32%" />
+            <Circle cx="6%" cy="112%" r={40} />
+            <Circle cx="28%" cy="116%" r={32} />
+            <Circle cx="78%" cy="120%" r={34} />
+            <Circle cx="96%" cy="112%" r={44} />
           </G>
         </Svg>
       </View>

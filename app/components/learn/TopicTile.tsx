@@ -57,7 +57,7 @@ export function TopicTile({ topicId, content, isWide, onPress }: TopicTileProps)
         iconSize={isWide ? 44 : 56}
         className={`${isWide ? 'min-h-[88px] w-[88px]' : 'h-[104px]'} ${content ? '' : 'opacity-60'}`}
       />
-      <View className={`items-start gap-0.5 p-3.5 ${isWide ? 'flex-1 justify-center' : ''}`}>
+      <View className={`items-start gap-1 p-3.5 ${isWide ? 'flex-1 justify-center' : ''}`}>
         <Text variant="label" className="text-[16px] leading-[22px]">
           {t(`learn.topics.${topicId}.title`)}
         </Text>

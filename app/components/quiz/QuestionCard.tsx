@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/app/components/ui/Card';
 import { Icon } from '@/app/components/ui/Icon';
 import { Row } from '@/app/components/ui/Row';
+import { TapGuard } from '@/app/components/ui/TapGuard';
 import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
 import type { Question } from '@/app/domain/quizzes';
@@ -43,26 +44,28 @@ export function QuestionCard({ question, answer, onAnswer }: QuestionCardProps) 
         <Text role="heading" variant="heading" className="mb-1">
           {text}
         </Text>
-        <View role="radiogroup" aria-label={text} className="gap-2">
-          {options.map((option, index) => {
-            const state = getOptionState(index);
-            const { icon, color, tone } = OPTION_APPEARANCES[state];
-            return (
-              <Row
-                key={index}
-                role="radio"
-                aria-checked={index === answer}
-                aria-label={state === 'correct' ? t('quiz.correctOption', { option }) : option}
-                disabled={isAnswered}
-                title={option}
-                tone={tone}
-                leading={<Icon name={icon} color={color} />}
-                isHighlighted={index === answer}
-                onPress={() => onAnswer(index)}
-              />
-            );
-          })}
-        </View>
+        <TapGuard>
+          <View role="radiogroup" aria-label={text} className="gap-2">
+            {options.map((option, index) => {
+              const state = getOptionState(index);
+              const { icon, color, tone } = OPTION_APPEARANCES[state];
+              return (
+                <Row
+                  key={index}
+                  role="radio"
+                  aria-checked={index === answer}
+                  aria-label={state === 'correct' ? t('quiz.correctOption', { option }) : option}
+                  disabled={isAnswered}
+                  title={option}
+                  tone={tone}
+                  leading={<Icon name={icon} color={color} />}
+                  isHighlighted={index === answer}
+                  onPress={() => onAnswer(index)}
+                />
+              );
+            })}
+          </View>
+        </TapGuard>
       </Card>
       {isAnswered && (
         <Card className="gap-1">

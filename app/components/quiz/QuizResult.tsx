@@ -6,6 +6,7 @@ import { Banner } from '@/app/components/ui/Banner';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { IconDisc } from '@/app/components/ui/IconDisc';
+import { TapGuard } from '@/app/components/ui/TapGuard';
 import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
 import { getRequiredCorrectCount, type Grade, type Quiz } from '@/app/domain/quizzes';
@@ -63,8 +64,12 @@ export function QuizResult({ quiz, grade, onRetry }: QuizResultProps) {
             {t(`quiz.result.${outcome}.message`, { required: getRequiredCorrectCount(total) })}
           </Text>
         </View>
-        <Button {...(passed ? doneButton : retryButton)} />
-        <Button variant="secondary" {...(passed ? retryButton : doneButton)} />
+        <TapGuard>
+          <View className="gap-3">
+            <Button {...(passed ? doneButton : retryButton)} />
+            <Button variant="secondary" {...(passed ? retryButton : doneButton)} />
+          </View>
+        </TapGuard>
       </Card>
       {passed && <CourseCreditNotice quizId={quiz.id} />}
     </>

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Safe sleep for babies',
-  subtitle: 'Six rules for the first year, free to read',
+  subtitle: 'Six rules for the first year',
   lead: 'These six rules lower the risk of sudden infant death. They apply to every sleep in the first year, including naps and nights away.',
   rules: {
     back: {
@@ -40,7 +40,7 @@ export const en = {
 
 export const de: typeof en = {
   title: 'Sicherer Babyschlaf',
-  subtitle: 'Sechs Regeln fürs erste Jahr, kostenlos',
+  subtitle: 'Sechs Regeln fürs erste Jahr',
   lead: 'Diese sechs Regeln senken das Risiko für den plötzlichen Kindstod. Sie gelten im ersten Jahr für jeden Schlaf, auch tagsüber und unterwegs.',
   rules: {
     back: {

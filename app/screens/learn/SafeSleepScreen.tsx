@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CoverCard } from '@/app/components/learn/CoverCard';
 import { Banner } from '@/app/components/ui/Banner';
 import { Card } from '@/app/components/ui/Card';
 import { Header } from '@/app/components/ui/Header';
-import { IconDisc } from '@/app/components/ui/IconDisc';
+import { InfoRow } from '@/app/components/ui/InfoRow';
 import { Screen } from '@/app/components/ui/Screen';
-import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
 
 const RULES = [
@@ -32,15 +30,13 @@ export function SafeSleepScreen() {
       />
       <Card className="gap-5">
         {RULES.map(({ key, icon, color }) => (
-          <View key={key} className="flex-row gap-3">
-            <IconDisc icon={icon} color={color} />
-            <View className="flex-1 gap-0.5">
-              <Text role="heading" variant="label">
-                {t(`safeSleep.rules.${key}.title`)}
-              </Text>
-              <Text tone="secondary">{t(`safeSleep.rules.${key}.message`)}</Text>
-            </View>
-          </View>
+          <InfoRow
+            key={key}
+            icon={icon}
+            color={color}
+            title={t(`safeSleep.rules.${key}.title`)}
+            message={t(`safeSleep.rules.${key}.message`)}
+          />
         ))}
       </Card>
       <Banner

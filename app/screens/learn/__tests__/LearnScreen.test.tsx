@@ -17,9 +17,16 @@ async function openTopic(accessLevel: AccessLevel, article = buildArticle()) {
   await pressControl(/^Bedtime routines/);
 }
 
+/** Waits until the control's `TapGuard` accepts touches. */
+async function pressGuardedControl(name: string, role?: string): Promise<void> {
+  await screen.findByLabelText(name);
+  await advanceTime(500);
+  await pressControl(name, role);
+}
+
 async function answerQuestions(options: string[]): Promise<void> {
   for (const option of options) {
-    await pressControl(option, 'radio');
+    await pressGuardedControl(option, 'radio');
     await pressControl(/Next question|See result/);
   }
 }
@@ -72,10 +79,19 @@ test('explains a wrong answer', async () => {
   await openTopic('pro');
   await pressControl(/Quiz: Routines/);
 
-  await pressControl('Race', 'radio');
+  await pressGuardedControl('Race', 'radio');
 
   expect(screen.getByText('A story is calm.')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Correct answer: Story' })).toBeOnTheScreen();
+});
+
+test('a double tap on the quiz card answers no question', async () => {
+  await openTopic('pro');
+  await pressControl(/Quiz: Routines/);
+
+  await pressControl('Race', 'radio');
+
+  expect(screen.queryByText('A story is calm.')).toBeNull();
 });
 
 test('a retry starts at the first question', async () => {
@@ -83,7 +99,7 @@ test('a retry starts at the first question', async () => {
   await pressControl(/Quiz: Routines/);
   await answerQuestions(['Story', 'Story', 'Race', 'Race', 'Race']);
 
-  await pressControl('Try again');
+  await pressGuardedControl('Try again');
 
   expect(await screen.findByText('Question 1 of 5')).toBeOnTheScreen();
 });
