@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TopicId } from './topics';
+
 export type TabRoutes = {
   Home: undefined;
   Sleep: undefined;
@@ -46,6 +48,10 @@ export type StackRoutes = {
   SleepData: undefined;
   // Learn
   Article: { slug: string };
+  ArticleSearch: undefined;
+  Quiz: { quizId: string };
+  SafeSleep: undefined;
+  Topic: { topicId: TopicId };
   // Documents
   Board: { routineId: string };
   SleepData: undefined;

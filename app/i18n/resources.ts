@@ -10,10 +10,12 @@ import * as icons from './messages/icons';
 import * as learn from './messages/learn';
 import * as recommendations from './messages/recommendations';
 import * as legal from './messages/legal';
+import * as quiz from './messages/quiz';
 import * as profile from './messages/profile';
 import * as reminders from './messages/reminders';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
+import * as safeSleep from './messages/safeSleep';
 import * as sleep from './messages/sleep';
 import * as sleepImport from './messages/sleepImport';
 import * as stars from './messages/stars';
@@ -39,10 +41,12 @@ export function getMessages(language: Language) {
     learn: learn[language],
     recommendations: recommendations[language],
     legal: legal[language],
+    quiz: quiz[language],
     profile: profile[language],
     reminders: reminders[language],
     routines: routines[language],
     run: run[language],
+    safeSleep: safeSleep[language],
     sleep: sleep[language],
     sleepImport: sleepImport[language],
     stars: stars[language],

@@ -14,6 +14,31 @@ import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
 import { SleepImportScreen } from '@/app/screens/documents/SleepImportScreen';
 import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { PasswordCodeScreen } from '@/app/screens/auth/PasswordCodeScreen';
+import { PasswordResetScreen } from '@/app/screens/auth/PasswordResetScreen';
+import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { PartnerAccessScreen } from '@/app/screens/profile/PartnerAccessScreen';
+import { PasswordChangeScreen } from '@/app/screens/profile/PasswordChangeScreen';
+import { StandaloneTimerMonitor } from '@/app/components/timer/StandaloneTimerMonitor';
+import { BoardScreen } from '@/app/screens/documents/BoardScreen';
+import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
+import { useRenewalCheck } from '@/app/hooks/useRenewalCheck';
+import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { CertificateFormScreen } from '@/app/screens/course/CertificateFormScreen';
+import { CourseScreen } from '@/app/screens/course/CourseScreen';
+import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
+import { TermsScreen } from '@/app/screens/profile/TermsScreen';
+import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
+import { StandaloneTimerMonitor } from '@/app/components/timer/StandaloneTimerMonitor';
+import { BoardScreen } from '@/app/screens/documents/BoardScreen';
+import { SleepDataScreen } from '@/app/screens/documents/SleepDataScreen';
+import { SleepImportScreen } from '@/app/screens/documents/SleepImportScreen';
+import { ChildFormScreen } from '@/app/screens/children/ChildFormScreen';
+import { ArticleScreen } from '@/app/screens/learn/ArticleScreen';
+import { ArticleSearchScreen } from '@/app/screens/learn/ArticleSearchScreen';
+import { QuizScreen } from '@/app/screens/learn/QuizScreen';
+import { SafeSleepScreen } from '@/app/screens/learn/SafeSleepScreen';
+import { TopicScreen } from '@/app/screens/learn/TopicScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RoutineEditorScreen } from '@/app/screens/routines/RoutineEditorScreen';
@@ -52,6 +77,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="RunHistory" component={RunHistoryScreen} />
         <Stack.Screen name="Timer" component={TimerScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="ArticleSearch" component={ArticleSearchScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="SafeSleep" component={SafeSleepScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="SleepData" component={SleepDataScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
