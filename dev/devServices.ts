@@ -24,6 +24,8 @@ function getApiUrl(): string {
 const browserServices: Partial<Services> = {
   dateTimePicker: browserDateTimePicker,
   documents: browserDocuments,
+  // A browser downloads documents, and keeps no copy.
+  fileCache: { deleteDocuments: async () => undefined },
   notifications: browserNotifications,
   secureStore: browserSecureStore,
 };

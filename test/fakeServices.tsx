@@ -37,6 +37,7 @@ export function createFakeServices(): Services {
     cues: { playChime: jest.fn(), vibrate: jest.fn(), speakText: jest.fn(), stopSpeech: jest.fn() },
     dateTimePicker: { presentation: 'inline', Picker: FakePicker },
     documents: createFakeDocuments(),
+    fileCache: { deleteDocuments: jest.fn() },
     httpAdapter: createFakeAdapter(() => null),
     openWebSocket: () => ({ send: jest.fn(), close: jest.fn() }),
     notifications: new FakeNotifications(),

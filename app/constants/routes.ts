@@ -47,13 +47,9 @@ export type StackRoutes = {
   // Learn
   Article: { slug: string };
   // Documents
-  Board: { routineId: string };
-  SleepData: undefined;
   SleepImport: undefined;
   // Learn
-  Article: { slug: string };
   // Stars and reminders
-  Reminders: undefined;
 
   // Store and course
   Store: { plan: 'course' } | undefined;

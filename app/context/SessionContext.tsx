@@ -48,7 +48,7 @@ const [SessionContext, useSession] = createRequiredContext<SessionState>('Sessio
 export { useSession };
 
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { apiUrl, httpAdapter, secureStore, sqlite } = useServices();
+  const { apiUrl, fileCache, httpAdapter, secureStore, sqlite } = useServices();
   const transport = useMemo(() => createTransport(apiUrl, httpAdapter), [apiUrl, httpAdapter]);
   const clearAccountSettings = useClearAccountSettings();
   const [expiredAccount, setExpiredAccount] = useSetting(EXPIRED_ACCOUNT);
@@ -70,10 +70,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
     if (session !== null || fileNameToRemove === null) return;
     void Promise.allSettled([
       clearAccountSettings(),
+      fileCache.deleteDocuments(),
       // Rejects if an interrupted removal had already deleted the file.
       databaseFileMutex.runExclusive(() => sqlite.deleteFile(fileNameToRemove)),
     ]).then(() => setFileNameToRemove(null));
-  }, [session, fileNameToRemove, clearAccountSettings, sqlite, setFileNameToRemove]);
+  }, [session, fileNameToRemove, clearAccountSettings, fileCache, sqlite, setFileNameToRemove]);
 
   const startSession = useCallback(
     async (newSession: Session) => {

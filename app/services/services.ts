@@ -5,6 +5,7 @@ import { type Billing, unavailableBilling } from './billing';
 import { type Cues, nativeCues } from './cues';
 import { type DateTimePicker, nativeDateTimePicker } from './dateTimePicker';
 import { type Documents, nativeDocuments } from './documents';
+import { type FileCache, nativeFileCache } from './fileCache';
 import { createNativeNotifications } from './nativeNotifications';
 import type { Notifications } from './notifications';
 import { nativeSecureStore, type SecureStore } from './secureStore';
@@ -20,6 +21,7 @@ export interface Services {
   cues: Cues;
   dateTimePicker: DateTimePicker;
   documents: Documents;
+  fileCache: FileCache;
   httpAdapter: AxiosAdapter;
   openWebSocket: OpenWebSocket;
   notifications: Notifications;
@@ -35,6 +37,7 @@ export function createNativeServices(apiUrl: string): Services {
     cues: nativeCues,
     dateTimePicker: nativeDateTimePicker,
     documents: nativeDocuments,
+    fileCache: nativeFileCache,
     httpAdapter: axios.getAdapter('xhr'),
     openWebSocket: openNativeWebSocket,
     notifications: createNativeNotifications(),

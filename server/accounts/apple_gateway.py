@@ -52,7 +52,8 @@ def build_client_secret() -> str:
         "iat": now,
         "exp": now + timedelta(minutes=5),
     }
-    return jwt.encode(claims, settings.APPLE_PRIVATE_KEY, "ES256", {"kid": settings.APPLE_KEY_ID})
+    key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, "ES256", {"kid": settings.APPLE_KEY_ID})
 
 
 def post_form(endpoint: str, fields: dict[str, str]) -> requests.Response:

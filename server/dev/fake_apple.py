@@ -36,7 +36,8 @@ class FakeAppleGateway(AppleGateway):
             "email": f"{subject}@moonstep.test",
             "email_verified": True,
         }
-        return AppleTokens(jwt.encode(claims, get_private_key(), "RS256"), "fake-refresh-token")
+        key = jwt.Key.load(get_private_key(), "RS256")
+        return AppleTokens(jwt.encode(claims, key, "RS256"), "fake-refresh-token")
 
     def get_signing_key(self, identity_token: str) -> jwt.PyJWK:
         return jwt.PyJWK(RSAAlgorithm.to_jwk(get_private_key().public_key(), as_dict=True))

@@ -28,7 +28,7 @@ class AppleHandler(BaseHTTPRequestHandler):
         form = dict(parse_qsl(self.rfile.read(int(self.headers["Content-Length"])).decode()))
         jwt.decode(
             form["client_secret"],
-            CLIENT_KEY.public_key(),
+            jwt.Key.load(CLIENT_KEY.public_key(), "ES256"),
             ["ES256"],
             audience=APPLE_ISSUER,
             subject=form["client_id"],
@@ -80,5 +80,6 @@ class AppleServer(HTTPServer):
             "email_verified": "true",
         } | overrides
         claims = {name: value for name, value in claims.items() if value is not None}
-        self.identity_tokens["code-1"] = jwt.encode(claims, signing_key, "RS256", {"kid": "key-1"})
+        key = jwt.Key.load(signing_key, "RS256")
+        self.identity_tokens["code-1"] = jwt.encode(claims, key, "RS256", {"kid": "key-1"})
         return {"code": "code-1", "nonce": NONCE}
