@@ -41,15 +41,14 @@ export type StackRoutes = {
   RewardForm: { rewardId?: string };
   StarHistory: undefined;
   Reminders: undefined;
+
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
+  SleepImport: undefined;
+
   // Learn
   Article: { slug: string };
-  // Documents
-  SleepImport: undefined;
-  // Learn
-  // Stars and reminders
 
   // Store and course
   Store: { plan: 'course' } | undefined;

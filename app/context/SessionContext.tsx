@@ -94,6 +94,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     async (endedSession: Session, reason: SessionEndReason) => {
       if (endedSession !== activeSession.current) return;
       await deleteSession(secureStore);
+      // A new session may have started during the deletion.
+      if (endedSession !== activeSession.current) return;
       activeSession.current = null;
       if (reason === 'expired') {
         setExpiredAccount({ userId: getUserId(endedSession), email: endedSession.email });

@@ -50,8 +50,9 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
     },
     resetOptions: { keepDirtyValues: true },
   });
-  const discardPrompt = useDiscardPrompt(formState.isDirty, saveChild.isSuccess || isDeleted);
-  const endsBedtimePlan = Boolean(child?.planGoalBedtime && formState.dirtyFields.targetBedtime);
+  const { isDirty, dirtyFields } = formState;
+  const discardPrompt = useDiscardPrompt(isDirty, saveChild.isSuccess || isDeleted);
+  const endsBedtimePlan = Boolean(child?.planGoalBedtime && dirtyFields.targetBedtime);
 
   const isDeletedElsewhere = isDeleted && deleteChild.isIdle;
   useEffect(() => {
