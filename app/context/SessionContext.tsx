@@ -110,19 +110,17 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   const expiredEmail = expiredAccount?.email ?? null;
   const state = useMemo(
-    () =>
-      session === undefined
-        ? null
-        : {
-            session,
-            transport,
-            publicApi: new ApiClient(transport),
-            expiredEmail,
-            wasAccountDeleted,
-            startSession,
-            endSession,
-          },
+    () => ({
+      session: session ?? null,
+      transport,
+      publicApi: new ApiClient(transport),
+      expiredEmail,
+      wasAccountDeleted,
+      startSession,
+      endSession,
+    }),
     [session, transport, expiredEmail, wasAccountDeleted, startSession, endSession],
   );
-  return state && <SessionContext value={state}>{children}</SessionContext>;
+  if (session === undefined) return null;
+  return <SessionContext value={state}>{children}</SessionContext>;
 }

@@ -1,6 +1,5 @@
 from django.urls import include, path
 
-from dev.views import TestAccountView, show_mailbox
 from dev.mailbox import show_attachment, show_mailbox
 from dev.views import TestAccountView
 

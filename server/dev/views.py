@@ -1,8 +1,6 @@
 from zoneinfo import ZoneInfo
 
-from django.core import mail
 from django.db import transaction
-from django.http import HttpRequest, HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -28,17 +26,3 @@ class TestAccountView(PublicView):
                 for apply_step in ACCOUNT_TEMPLATES[body["template"]]:
                     apply_step(user, ZoneInfo(body["timeZone"]))
         return Response(issue_tokens(user))
-
-
-def show_mailbox(request: HttpRequest) -> HttpResponse:
-    """Show the e-mails that this process sent, newest first. `?to=` selects one recipient."""
-    recipient = request.GET.get("to")
-    # The locmem backend creates `outbox` on first use.
-    messages: list[mail.EmailMessage] = getattr(mail, "outbox", [])
-    entries = [
-        f"To: {', '.join(message.to)}\nSubject: {message.subject}\n\n{message.body}"
-        for message in reversed(messages)
-        if recipient is None or recipient in message.to
-    ]
-    page = f"\n{'-' * 72}\n\n".join(entries) or "No e-mail has been sent."
-    return HttpResponse(page, content_type="text/plain; charset=utf-8")
