@@ -14,6 +14,9 @@ import { useNow } from '@/app/hooks/useNow';
 /** The date picker opens at a typical age. */
 const SUGGESTED_AGE_DAYS = 3 * 365;
 
+/** Digits only, so that the date fits beside its label on a narrow phone. */
+const DATE_FORMAT = { day: '2-digit', month: '2-digit', year: 'numeric' } as const;
+
 interface ChildFieldProps {
   control: Control<ChildFormValues>;
 }
@@ -37,7 +40,7 @@ export function NameField({ control, onSubmit }: ChildFieldProps & { onSubmit?: 
 export function BirthDateField({ control }: ChildFieldProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { formatDate } = useFormatters();
+  const { formatDateWith } = useFormatters();
   const { describeFieldError } = useErrorMessages();
   const { openDatePicker, pickerSheet } = useDateTimePicker();
   const { field, fieldState } = useController({ control, name: 'birthDate' });
@@ -48,7 +51,7 @@ export function BirthDateField({ control }: ChildFieldProps) {
         icon="cake-variant"
         color={colors.accent4}
         label={label}
-        value={field.value && formatDate(field.value)}
+        value={field.value && formatDateWith(field.value, DATE_FORMAT)}
         error={describeFieldError(fieldState.error?.message)}
         onPress={() =>
           openDatePicker({

@@ -45,13 +45,13 @@ export const en = {
 
 export const de: typeof en = {
   name: 'Name des Kindes',
-  birthDate: 'Geburtsdatum',
+  birthDate: 'Geboren',
   targetBedtime: 'Schlafenszeit',
   switcherLabel: '{{name}}, Kind wechseln',
   switcherTitle: 'Um wen geht es?',
   add: 'Kind hinzufügen',
   editTitle: 'Profil bearbeiten',
-  summary: '{{age}} · ins Bett um {{bedtime}}',
+  summary: '{{age}} · Bett um {{bedtime}}',
   age: {
     months_zero: 'Neugeboren',
     months_one: '1 Monat',

@@ -14,6 +14,9 @@ import { useSession } from '@/app/context/SessionContext';
 import { useAnnouncement } from '@/app/hooks/useAnnouncement';
 import { useAppleSignIn } from '@/app/hooks/useAppleSignIn';
 
+/** Up to this window height, the content needs all the room. */
+const COMPACT_HEIGHT = 568;
+
 const NOTICE_ICONS = { expired: 'lock-clock', deleted: 'check-circle' } as const;
 
 function SessionNotice({ reason }: { reason: keyof typeof NOTICE_ICONS }) {
@@ -30,6 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const apple = useAppleSignIn();
   const isExpired = expiredEmail !== null;
   const hasNotice = isExpired || wasAccountDeleted;
+  const spareHeight = Math.max(0, height - COMPACT_HEIGHT);
 
   const signUp = { label: t('auth.createAccount'), onPress: () => navigation.navigate('SignUp') };
   const signIn = {
@@ -41,8 +45,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     <Screen backdrop="hero">
       {hasNotice && <SessionNotice reason={isExpired ? 'expired' : 'deleted'} />}
       <View
-        className="grow items-center gap-2"
-        style={{ paddingTop: hasNotice ? 0 : (height - 480) * 0.25 }}
+        className={`grow items-center gap-2 ${hasNotice ? 'justify-center' : ''}`}
+        style={
+          hasNotice ? { paddingBottom: spareHeight * 0.5 } : { paddingTop: spareHeight * 0.25 }
+        }
       >
         <Mascot size={height * (hasNotice ? 0.2 : 0.26)} />
         <Text role="heading" variant="figure" className="mt-2 text-[46px] leading-[54px]">

@@ -85,7 +85,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
       <View className="items-center py-2">
         <ChildAvatar childId={childId ?? newChildId} size={88} />
       </View>
-      <Card>
+      <Card className="px-3">
         <NameField control={control} />
         <BirthDateField control={control} />
         <BedtimeField control={control} />

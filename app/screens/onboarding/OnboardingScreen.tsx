@@ -106,7 +106,7 @@ export function OnboardingScreen() {
       }
     >
       <Intro title={title} message={t(`children.onboarding.${slide}.message`)} />
-      <Card>
+      <Card className="p-3">
         {slide === 'name' && <NameField control={control} onSubmit={showNextSlide} />}
         {slide === 'birthDate' && <BirthDateField control={control} />}
         {slide === 'targetBedtime' && <BedtimeField control={control} />}

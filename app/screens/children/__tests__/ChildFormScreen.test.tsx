@@ -6,7 +6,7 @@ import { enterText, pickValue, pressControl, renderApp } from '@/test/renderApp'
 
 async function openForm(): Promise<void> {
   await pressControl(/Profile/);
-  await pressControl(/^Mia.*bed at/);
+  await pressControl(/years · bed at/);
 }
 
 test('a child added from the switcher is selected', async () => {

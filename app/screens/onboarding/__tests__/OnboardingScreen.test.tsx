@@ -35,7 +35,7 @@ test('starts empty again after the first child was deleted', async () => {
   await pressControl('Let’s begin');
 
   await pressControl(/Profile/);
-  await pressControl(/^Mia.*bed at/);
+  await pressControl(/years · bed at/);
   await pressControl('Delete this profile');
   await pressControl('Delete');
 
