@@ -8,6 +8,7 @@ import type { Sqlite } from '@/app/services/sqlite';
 import { buildSession, buildToken, createFakeAdapter } from '@/test/fakeHttp';
 import { createFakeServices } from '@/test/fakeServices';
 import { createMemorySqlite } from '@/test/memorySqlite';
+import { openProfile } from '@/test/openProfile';
 import { buildChild } from '@/test/records';
 import { advanceTime, enterText, launchApp, pressControl, renderApp } from '@/test/renderApp';
 
@@ -44,7 +45,7 @@ async function signInAgain(): Promise<void> {
 }
 
 async function openSignOut(): Promise<void> {
-  await pressControl(/Profile/);
+  await openProfile();
   await pressControl('Sign out');
 }
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { listChildren } from '@/app/db/childRepository';
+import { openProfile } from '@/test/openProfile';
 import { buildChild } from '@/test/records';
 import { enterText, pickValue, pressControl, renderApp } from '@/test/renderApp';
 
 async function openForm(): Promise<void> {
-  await pressControl(/Profile/);
+  await openProfile();
   await pressControl(/years · bed at/);
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { openProfile } from '@/test/openProfile';
 import { enterText, launchApp, pickValue, pressControl, renderApp } from '@/test/renderApp';
 
 const renderOnboarding = () => renderApp({ records: { child: [] } });
@@ -34,7 +35,7 @@ test('starts empty again after the first child was deleted', async () => {
   await pressControl('Continue');
   await pressControl('Let’s begin');
 
-  await pressControl(/Profile/);
+  await openProfile();
   await pressControl(/years · bed at/);
   await pressControl('Delete this profile');
   await pressControl('Delete');
