@@ -52,9 +52,12 @@ export type StackRoutes = {
   Quiz: { quizId: string };
   SafeSleep: undefined;
   Topic: { topicId: TopicId };
+
   // Documents
   SleepImport: undefined;
+
   // Learn
+  Article: { slug: string };
 
   // Store and course
   Store: { plan: 'course' } | undefined;

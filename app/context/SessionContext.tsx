@@ -48,7 +48,7 @@ const [SessionContext, useSession] = createRequiredContext<SessionState>('Sessio
 export { useSession };
 
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { apiUrl, httpAdapter, secureStore, sqlite } = useServices();
+  const { apiUrl, fileCache, httpAdapter, secureStore, sqlite } = useServices();
   const transport = useMemo(() => createTransport(apiUrl, httpAdapter), [apiUrl, httpAdapter]);
   const clearAccountSettings = useClearAccountSettings();
   const [expiredAccount, setExpiredAccount] = useSetting(EXPIRED_ACCOUNT);
@@ -70,10 +70,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
     if (session !== null || fileNameToRemove === null) return;
     void Promise.allSettled([
       clearAccountSettings(),
+      fileCache.deleteDocuments(),
       // Rejects if an interrupted removal had already deleted the file.
       databaseFileMutex.runExclusive(() => sqlite.deleteFile(fileNameToRemove)),
     ]).then(() => setFileNameToRemove(null));
-  }, [session, fileNameToRemove, clearAccountSettings, sqlite, setFileNameToRemove]);
+  }, [session, fileNameToRemove, clearAccountSettings, fileCache, sqlite, setFileNameToRemove]);
 
   const startSession = useCallback(
     async (newSession: Session) => {
@@ -93,6 +94,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     async (endedSession: Session, reason: SessionEndReason) => {
       if (endedSession !== activeSession.current) return;
       await deleteSession(secureStore);
+      // A new session may have started during the deletion.
+      if (endedSession !== activeSession.current) return;
       activeSession.current = null;
       if (reason === 'expired') {
         setExpiredAccount({ userId: getUserId(endedSession), email: endedSession.email });
@@ -107,19 +110,17 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   const expiredEmail = expiredAccount?.email ?? null;
   const state = useMemo(
-    () =>
-      session === undefined
-        ? null
-        : {
-            session,
-            transport,
-            publicApi: new ApiClient(transport),
-            expiredEmail,
-            wasAccountDeleted,
-            startSession,
-            endSession,
-          },
+    () => ({
+      session: session ?? null,
+      transport,
+      publicApi: new ApiClient(transport),
+      expiredEmail,
+      wasAccountDeleted,
+      startSession,
+      endSession,
+    }),
     [session, transport, expiredEmail, wasAccountDeleted, startSession, endSession],
   );
-  return state && <SessionContext value={state}>{children}</SessionContext>;
+  if (session === undefined) return null;
+  return <SessionContext value={state}>{children}</SessionContext>;
 }
