@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import type { Device } from './device';
 
 /** Starts on Home, and ends in the form with last night filled in. */
@@ -14,4 +16,14 @@ export async function draftLastNight(device: Device, wake = '06:30'): Promise<vo
 export async function logLastNight(device: Device): Promise<void> {
   await draftLastNight(device);
   await device.pressControl(device.t('sleep.form.save'));
+}
+
+export async function openAnalysis(device: Device): Promise<void> {
+  await device.openTab('Sleep');
+  await device.pressControl(device.t('sleep.views.analysis'), 'tab');
+}
+
+/** Returns the diary's rendered rows, whose names contain a range of clock times. */
+export function getDiaryRows(device: Device): Locator {
+  return device.page.getByRole('button', { name: /\d:\d\d.* – / });
 }

@@ -50,6 +50,7 @@ export const en = {
   },
   actions: {
     open: 'See the plan',
+    postpone: 'Not now',
     start: 'Start at {{bedtime}}',
     acceptStep: 'Move bedtime to {{bedtime}}',
     finish: 'Finish the plan',
@@ -57,7 +58,8 @@ export const en = {
   },
   stop: {
     title: 'Stop the bedtime plan?',
-    message: 'Bedtime goes back to {{goal}}.',
+    message: 'You can start a new plan whenever the coach offers one.',
+    confirm: 'Go back to {{goal}}',
   },
   naps: {
     title: 'First, one question',
@@ -135,6 +137,7 @@ export const de: typeof en = {
   },
   actions: {
     open: 'Plan ansehen',
+    postpone: 'Jetzt nicht',
     start: 'Mit {{bedtime}} starten',
     acceptStep: 'Bettzeit auf {{bedtime}} setzen',
     finish: 'Plan abschließen',
@@ -142,7 +145,8 @@ export const de: typeof en = {
   },
   stop: {
     title: 'Einschlafplan beenden?',
-    message: 'Die Bettzeit ist dann wieder {{goal}}.',
+    message: 'Du kannst einen neuen Plan starten, sobald der Coach ihn anbietet.',
+    confirm: 'Zurück zu {{goal}}',
   },
   naps: {
     title: 'Zuerst eine Frage',

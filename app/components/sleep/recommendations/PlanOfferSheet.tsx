@@ -121,13 +121,23 @@ export function PlanOfferSheet({ child, proposal, onClose }: PlanOfferSheetProps
       title={t('recommendations.plan.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('recommendations.actions.start', {
-            bedtime: formatClockTime(proposal.startBedtime),
-          })}
-          isLoading={saveChild.isPending || saveChild.isSuccess}
-          onPress={() => saveChild.mutate(acceptPlanStep(child, proposal.startBedtime, new Date()))}
-        />
+        <>
+          <Button
+            label={t('recommendations.actions.start', {
+              bedtime: formatClockTime(proposal.startBedtime),
+            })}
+            isLoading={saveChild.isPending || saveChild.isSuccess}
+            onPress={() =>
+              saveChild.mutate(acceptPlanStep(child, proposal.startBedtime, new Date()))
+            }
+          />
+          <Button
+            variant="plain"
+            size="compact"
+            label={t('recommendations.actions.postpone')}
+            onPress={onClose}
+          />
+        </>
       }
     >
       <PlanRules child={child} proposal={proposal} />

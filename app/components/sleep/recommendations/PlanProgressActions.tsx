@@ -57,10 +57,10 @@ export function PlanProgressActions({ child, progress }: { child: Child; progres
       {isConfirmingStop && (
         <ConfirmSheet
           title={t('recommendations.stop.title')}
-          message={t('recommendations.stop.message', {
+          message={t('recommendations.stop.message')}
+          confirmLabel={t('recommendations.stop.confirm', {
             goal: formatClockTime(progress.goalBedtime),
           })}
-          confirmLabel={t('recommendations.actions.stop')}
           isLoading={saveChild.isPending}
           onConfirm={() => saveChild.mutate(stopPlan(child))}
           onCancel={() => setIsConfirmingStop(false)}
