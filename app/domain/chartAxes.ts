@@ -1,6 +1,7 @@
 import type { NightSpan } from './nights';
 
-const MAX_SECTION_COUNT = 4;
+const MAX_VALUE_SECTION_COUNT = 4;
+const MAX_CLOCK_SECTION_COUNT = 7;
 const MINUTES_PER_HOUR = 60;
 
 /** An axis from `min` that has `sectionCount` sections of size `step`. */
@@ -20,8 +21,12 @@ export function listAxisTicks({ min, step, sectionCount }: ChartAxis): number[] 
 }
 
 /** Returns an axis from 0 that covers `maxValue` in steps that are multiples of `unit`. */
-export function createValueAxis(maxValue: number, unit: number): ChartAxis {
-  const step = Math.max(1, Math.ceil(maxValue / MAX_SECTION_COUNT / unit)) * unit;
+export function createValueAxis(
+  maxValue: number,
+  unit: number,
+  maxSectionCount = MAX_VALUE_SECTION_COUNT,
+): ChartAxis {
+  const step = Math.max(1, Math.ceil(maxValue / maxSectionCount / unit)) * unit;
   return { min: 0, step, sectionCount: Math.max(2, Math.ceil(maxValue / step)) };
 }
 
@@ -30,7 +35,7 @@ export function createClockAxis(spans: NightSpan[]): ChartAxis {
   const earliest = Math.min(...spans.map((span) => span.bedtime ?? span.onset));
   const latest = Math.max(...spans.map((span) => span.wake));
   const min = Math.floor(earliest / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
-  return { ...createValueAxis(latest - min, MINUTES_PER_HOUR), min };
+  return { ...createValueAxis(latest - min, MINUTES_PER_HOUR, MAX_CLOCK_SECTION_COUNT), min };
 }
 
 /** Returns the index of the non-null value that is nearest to `position`, or -1 without one. */

@@ -19,8 +19,8 @@ export interface SleepAnalysis {
   /** The logged nights of the range, oldest first. */
   entries: LoggedNight[];
   averages: SleepAverages;
-  /** The averages of the equally long period before the range. */
-  previousAverages: SleepAverages;
+  /** The averages of the equally long period before the range. Null with too few entries. */
+  previousAverages: SleepAverages | null;
 }
 
 export function analyzeSleep({ nights, lastNight }: SleepHistory, dayCount: number): SleepAnalysis {
@@ -34,13 +34,14 @@ export function analyzeSleep({ nights, lastNight }: SleepHistory, dayCount: numb
     })),
     entries,
     averages: getSleepAverages(entries),
-    previousAverages: getSleepAverages(previousEntries),
+    previousAverages:
+      previousEntries.length >= MIN_ANALYSIS_NIGHT_COUNT ? getSleepAverages(previousEntries) : null,
   };
 }
 
 /** Returns null unless both periods have a value for `metric`. */
 export function getMetricChange(analysis: SleepAnalysis, metric: SleepMetric): number | null {
   const average = analysis.averages[metric];
-  const previousAverage = analysis.previousAverages[metric];
+  const previousAverage = analysis.previousAverages?.[metric] ?? null;
   return average === null || previousAverage === null ? null : average - previousAverage;
 }

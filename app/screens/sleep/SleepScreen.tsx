@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChildHeader } from '@/app/components/children/ChildHeader';
+import { AddNightButton } from '@/app/components/sleep/AddNightButton';
 import { AnalysisView } from '@/app/components/sleep/analysis/AnalysisView';
 import { NightDetailSheet } from '@/app/components/sleep/diary/NightDetailSheet';
 import { SleepDiary } from '@/app/components/sleep/diary/SleepDiary';
 import { type SleepView, SleepViewTabs } from '@/app/components/sleep/SleepViewTabs';
-import { Button } from '@/app/components/ui/Button';
 import { IconButton } from '@/app/components/ui/IconButton';
 import { Screen } from '@/app/components/ui/Screen';
 import { Text } from '@/app/components/ui/Text';
@@ -43,15 +43,7 @@ export function SleepScreen() {
           />
         </ChildHeader>
       }
-      footer={
-        isDiary && (
-          <Button
-            icon="plus"
-            label={t('sleep.addNight')}
-            onPress={() => navigation.navigate('NightForm', {})}
-          />
-        )
-      }
+      footer={isDiary && <AddNightButton />}
     >
       {isDiary ? (
         <SleepDiary

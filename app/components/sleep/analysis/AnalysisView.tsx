@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AddNightButton } from '@/app/components/sleep/AddNightButton';
 import { ProExpiredBanner } from '@/app/components/store/ProExpiredBanner';
 import { ProTeaser } from '@/app/components/store/ProTeaser';
-import { Button } from '@/app/components/ui/Button';
 import { Chip } from '@/app/components/ui/Chip';
 import { EmptyState } from '@/app/components/ui/EmptyState';
 import { ProgressBar } from '@/app/components/ui/ProgressBar';
@@ -23,7 +22,6 @@ interface AnalysisViewProps {
 
 function ThresholdNotice({ nightCount }: { nightCount: number }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const required = MIN_ANALYSIS_NIGHT_COUNT;
   return (
     <EmptyState
@@ -31,13 +29,10 @@ function ThresholdNotice({ nightCount }: { nightCount: number }) {
       title={t('analysis.threshold.title', { count: required })}
       message={t('analysis.threshold.message', { logged: nightCount, required })}
     >
-      <ProgressBar fraction={nightCount / required} />
-      <Button
-        icon="plus"
-        label={t('sleep.addNight')}
-        className="mt-2"
-        onPress={() => navigation.navigate('NightForm', {})}
-      />
+      <View className="mb-2">
+        <ProgressBar fraction={nightCount / required} />
+      </View>
+      <AddNightButton />
     </EmptyState>
   );
 }

@@ -21,7 +21,7 @@ export function MetricChange({ metric, change, dayCount }: MetricChangeProps) {
   const isIncrease = change > 0;
   const isImprovement = !isUnchanged && isIncrease === isHigherBetter;
   return (
-    <View accessible className="items-end">
+    <View accessible className="grow items-end">
       <View className={`rounded-full px-3 py-1 ${isImprovement ? 'bg-accent1/15' : 'bg-track'}`}>
         <Text variant="caption" tone={isImprovement ? 'success' : 'default'} className="font-heavy">
           {isUnchanged ? t('analysis.noChange') : `${isIncrease ? '+' : '−'} ${difference}`}

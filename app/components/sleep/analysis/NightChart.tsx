@@ -68,16 +68,16 @@ export function NightChart(props: NightChartProps) {
       <View accessible role="figure" aria-label={summary}>
         <BarChart
           {...createSeries(selectedIndex, barWidth * 0.3)}
-          width={plotWidth}
+          width={plotWidth - spacing / 2}
           height={height}
           barWidth={barWidth}
           spacing={spacing}
-          initialSpacing={spacing / 2}
+          initialSpacing={0}
           endSpacing={0}
           maxValue={axis.step * axis.sectionCount}
           noOfSections={axis.sectionCount}
           yAxisLabelTexts={axisLabels}
-          yAxisLabelWidth={axisWidth}
+          yAxisLabelWidth={axisWidth + spacing / 2}
           yAxisThickness={0}
           yAxisTextStyle={{
             color: colors.textSecondary,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddNightButton } from '@/app/components/sleep/AddNightButton';
 import { RecommendationList } from '@/app/components/sleep/recommendations/RecommendationList';
 import { EmptyState } from '@/app/components/ui/EmptyState';
 import type { Child, IsoDate } from '@/app/domain/records';
@@ -30,7 +31,9 @@ export const RangeAnalysis = memo(function RangeAnalysis(props: RangeAnalysisPro
           icon="calendar-blank"
           title={t('analysis.emptyRange.title', { count: dayCount })}
           message={t('analysis.emptyRange.message')}
-        />
+        >
+          <AddNightButton />
+        </EmptyState>
         <RecommendationList child={child} />
       </>
     );

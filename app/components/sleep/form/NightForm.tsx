@@ -49,14 +49,14 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
     resolver: zodResolver(schema),
     defaultValues: initial.values,
   });
-  const { errors, dirtyFields, isDirty, isSubmitted, isSubmitting } = formState;
+  const { errors, touchedFields, isDirty, isSubmitted, isSubmitting } = formState;
   const values = useWatch({ control }) as NightFormValues;
   const isSaved = saveEntry.data === 'saved';
   const isSaving = isSubmitting || saveEntry.isPending || isSaved;
   const discardPrompt = useDiscardPrompt(isDirty, isSaved);
   const storedEntry = useLoggedNight(child.id, values.night);
   const isAlreadyLogged = Boolean(storedEntry) && values.night !== editedEntry?.night && !isSaving;
-  const editOptions = { shouldDirty: true, shouldValidate: isSubmitted };
+  const editOptions = { shouldDirty: true, shouldTouch: true, shouldValidate: isSubmitted };
   const date = formatNight(values.night);
 
   // The order of the times is checked on every change, because it spans several fields.
@@ -70,8 +70,8 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
     setValue('night', night, editOptions);
     if (editedEntry || values.onset) return;
     const { bedtime, wake } = await readNewNightValues(night);
-    if (!dirtyFields.bedtime) setValue('bedtime', bedtime);
-    if (!dirtyFields.wake) setValue('wake', wake);
+    if (!touchedFields.bedtime) setValue('bedtime', bedtime);
+    if (!touchedFields.wake) setValue('wake', wake);
   };
 
   const openNightPicker = () =>
@@ -139,13 +139,7 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
         onChange={(quality) => setValue('quality', quality, editOptions)}
       />
       <Card>
-        <TextField
-          multiline
-          control={control}
-          name="note"
-          label={t('sleep.form.note')}
-          placeholder={t('sleep.form.notePlaceholder')}
-        />
+        <TextField multiline control={control} name="note" label={t('sleep.form.note')} />
       </Card>
       {pickerSheet}
       {saveEntry.data === 'conflict' && (

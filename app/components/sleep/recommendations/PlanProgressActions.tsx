@@ -4,10 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/app/components/ui/Button';
 import { ConfirmSheet } from '@/app/components/ui/ConfirmSheet';
+import { ProgressBar } from '@/app/components/ui/ProgressBar';
+import { colors } from '@/app/constants/theme';
 import {
   acceptPlanStep,
   finishPlan,
   type PlanProgress,
+  REQUIRED_STREAK_LENGTH,
   stopPlan,
 } from '@/app/domain/recommendations/bedtimePlan';
 import type { Child } from '@/app/domain/records';
@@ -27,6 +30,12 @@ export function PlanProgressActions({ child, progress }: { child: Child; progres
 
   return (
     <View className="gap-2 pb-2.5">
+      {progress.kind === 'planRunning' && (
+        <ProgressBar
+          fraction={progress.streakLength / REQUIRED_STREAK_LENGTH}
+          color={colors.accent2}
+        />
+      )}
       {progress.kind === 'planStepReady' && (
         <Button
           variant="secondary"
@@ -48,7 +57,7 @@ export function PlanProgressActions({ child, progress }: { child: Child; progres
         />
       ) : (
         <Button
-          variant={progress.kind === 'planStepReady' ? 'plain' : 'secondary'}
+          variant={progress.kind === 'planStalled' ? 'secondary' : 'plain'}
           size="compact"
           label={t('recommendations.actions.stop')}
           onPress={() => setIsConfirmingStop(true)}
