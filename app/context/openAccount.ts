@@ -5,6 +5,7 @@ import { ApiClient, type Transport } from '@/app/api/client';
 import { getUserId, type Session } from '@/app/api/sessionStore';
 import { Database } from '@/app/db/database';
 import type { Services } from '@/app/services/services';
+import { startLiveUpdates } from '@/app/sync/liveUpdates';
 import { synchronize } from '@/app/sync/synchronize';
 import { SyncScheduler } from '@/app/sync/syncScheduler';
 import { addSyncTriggers } from '@/app/sync/syncTriggers';
@@ -14,6 +15,7 @@ import { createQueryClient, refreshQueries } from './queryClient';
 /** The resources of the signed-in account. */
 export interface Account {
   email: string;
+  isPasswordless: boolean;
   api: ApiClient;
   database: Database;
   queryClient: QueryClient;
@@ -42,14 +44,17 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   database.addCommitListener((tableNames) => refreshQueries(queryClient, tableNames));
   const removeSyncTriggers = addSyncTriggers(database, syncScheduler.requestSync);
+  const stopLiveUpdates = startLiveUpdates(services, api, database, syncScheduler);
   syncScheduler.requestSync();
 
   async function close(): Promise<void> {
     removeSyncTriggers();
+    stopLiveUpdates();
     syncScheduler.stop();
     queryClient.clear();
     await database.close();
   }
 
-  return { email: session.email, api, database, queryClient, syncScheduler, close };
+  const { email, isPasswordless = false } = session;
+  return { email, isPasswordless, api, database, queryClient, syncScheduler, close };
 }
