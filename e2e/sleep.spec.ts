@@ -99,3 +99,11 @@ test('starting the bedtime plan moves the bedtime on Home', async ({ device }) =
 
   await expect(device.getText('Mia’s bedtime is 20:15')).toBeVisible();
 });
+
+test('a recommendation opens its article', async ({ device }) => {
+  await launchWithDiary(device, { nights: buildRecentNights([60, 60, 60, 60, 60]) });
+
+  await device.pressControl(/^Read more/, 'link');
+
+  await expect(device.getControl(/^Bedtime fading/, 'heading')).toBeVisible();
+});

@@ -53,13 +53,9 @@ export type StackRoutes = {
   SafeSleep: undefined;
   Topic: { topicId: TopicId };
   // Documents
-  Board: { routineId: string };
-  SleepData: undefined;
   SleepImport: undefined;
   // Learn
-  Article: { slug: string };
   // Stars and reminders
-  Reminders: undefined;
 
   // Store and course
   Store: { plan: 'course' } | undefined;

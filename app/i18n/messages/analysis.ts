@@ -29,7 +29,7 @@ export const en = {
   },
   threshold: {
     title: 'Log {{count}} nights to see trends',
-    message: '{{logged}} of {{required}} nights are in the diary.',
+    message: '{{logged}} of {{required}} nights logged so far.',
   },
   emptyRange: {
     title: 'No nights in the last {{count}} days',
@@ -73,7 +73,7 @@ export const de: typeof en = {
   },
   threshold: {
     title: 'Trag {{count}} Nächte ein, um Trends zu sehen',
-    message: '{{logged}} von {{required}} Nächten sind eingetragen.',
+    message: 'Bisher {{logged}} von {{required}} Nächten eingetragen.',
   },
   emptyRange: {
     title: 'Keine Nächte in den letzten {{count}} Tagen',
