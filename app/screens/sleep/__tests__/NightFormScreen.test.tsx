@@ -6,6 +6,7 @@ import { createFakeAdapter } from '@/test/fakeHttp';
 import { buildRun, buildSleepEntry } from '@/test/records';
 import { advanceTime, enterText, pickValue, pressControl, renderApp } from '@/test/renderApp';
 import { toImportedEntry } from '@/test/sleepHistories';
+import { openSleepTab } from '@/test/sleepTab';
 
 /** Longer than the backoff after the first failed syncs. */
 const SYNC_RETRY_MS = 60_000;
@@ -20,7 +21,7 @@ async function openDiary(entry: SleepEntry) {
     records: { sleepEntry: [entry] },
     services: { httpAdapter },
   });
-  await pressControl(/Sleep/);
+  await openSleepTab();
   const listEntries = () => database.read((db) => listAllRecords(db, 'sleepEntry'));
 
   const deleteBySync = async () => {

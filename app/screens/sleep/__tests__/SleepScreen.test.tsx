@@ -5,12 +5,13 @@ import type { SleepEntry } from '@/app/domain/records';
 import { buildChild, buildSleepEntry } from '@/test/records';
 import { pressControl, renderApp } from '@/test/renderApp';
 import { buildLatencyDiary } from '@/test/sleepHistories';
+import { openSleepTab } from '@/test/sleepTab';
 
 const THREE_NIGHTS = buildLatencyDiary([20, 20, 20]);
 
 async function openAnalysis(entries: SleepEntry[], accessLevel: AccessLevel = 'pro') {
   await renderApp({ accessLevel, records: { sleepEntry: entries } });
-  await pressControl(/Sleep/);
+  await openSleepTab();
   await pressControl('Analysis', 'tab');
 }
 
