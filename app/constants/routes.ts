@@ -58,6 +58,7 @@ export type StackRoutes = {
 
   // Learn
   Article: { slug: string };
+  // Stars and reminders
 
   // Store and course
   Store: { plan: 'course' } | undefined;
