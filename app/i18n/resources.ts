@@ -12,8 +12,10 @@ import * as recommendations from './messages/recommendations';
 import * as legal from './messages/legal';
 import * as profile from './messages/profile';
 import * as reminders from './messages/reminders';
+import * as quiz from './messages/quiz';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
+import * as safeSleep from './messages/safeSleep';
 import * as sleep from './messages/sleep';
 import * as sleepImport from './messages/sleepImport';
 import * as stars from './messages/stars';
@@ -41,8 +43,10 @@ export function getMessages(language: Language) {
     legal: legal[language],
     profile: profile[language],
     reminders: reminders[language],
+    quiz: quiz[language],
     routines: routines[language],
     run: run[language],
+    safeSleep: safeSleep[language],
     sleep: sleep[language],
     sleepImport: sleepImport[language],
     stars: stars[language],

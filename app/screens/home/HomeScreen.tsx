@@ -1,6 +1,7 @@
 import { ChildHeader } from '@/app/components/children/ChildHeader';
 import { CourseProgressCard } from '@/app/components/course/CourseProgressCard';
 import { Greeting } from '@/app/components/home/Greeting';
+import { InfantSafeSleepCard } from '@/app/components/learn/InfantSafeSleepCard';
 import { ReminderPrompt } from '@/app/components/reminders/ReminderPrompt';
 import { AllRoutinesLink } from '@/app/components/routines/AllRoutinesLink';
 import { TonightCard } from '@/app/components/routines/TonightCard';
@@ -33,6 +34,7 @@ export function HomeScreen() {
           <TopRecommendation child={child} />
           <CourseProgressCard />
           {routine && <ReminderPrompt child={child} />}
+          <InfantSafeSleepCard child={child} />
           <AllRoutinesLink childId={child.id} />
           <SyncStatus />
         </>
