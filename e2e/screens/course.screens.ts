@@ -50,6 +50,12 @@ test('active course', async ({ device, t }) => {
   await captureScreen(device, 'course-active');
   await device.getText(t('course.insurer.submit.message')).scrollIntoViewIfNeeded();
   await captureScreen(device, 'course-insurer');
+
+  await device.pressControl(t('common.back'));
+  await device.openTab('Profile');
+  await device.pressControl(/Pro/);
+  await expect(device.getText(t('store.current.course'))).toBeVisible();
+  await captureScreen(device, 'store-with-course');
 });
 
 test('completed course', async ({ device, t }) => {
