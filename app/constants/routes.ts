@@ -46,16 +46,9 @@ export type StackRoutes = {
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
-  // Learn
-  Article: { slug: string };
-  // Documents
-  Board: { routineId: string };
-  SleepData: undefined;
   SleepImport: undefined;
   // Learn
   Article: { slug: string };
-  // Stars and reminders
-  Reminders: undefined;
   ArticleSearch: undefined;
   Quiz: { quizId: string };
   SafeSleep: undefined;

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { ErrorText } from '@/app/components/ui/ErrorText';
+import { InfoRow } from '@/app/components/ui/InfoRow';
 import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
 import type { Enrollment } from '@/app/domain/course';
 import { useOpenCertificate } from '@/app/hooks/useCertificate';
 import { useErrorMessages } from '@/app/hooks/useErrorMessages';
-
-import { InfoRow } from '@/app/components/ui/InfoRow';
 
 const APPEARANCES = {
   ready: { icon: 'certificate', color: colors.primary },

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Card } from '@/app/components/ui/Card';
+import { InfoRow } from '@/app/components/ui/InfoRow';
 import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
-
-import { InfoRow } from '@/app/components/ui/InfoRow';
 
 export function InsurerSteps() {
   const { t } = useTranslation();

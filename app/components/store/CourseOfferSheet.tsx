@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/app/api/types';
-import { InfoRow } from '@/app/components/ui/InfoRow';
 import { Button } from '@/app/components/ui/Button';
+import { InfoRow } from '@/app/components/ui/InfoRow';
 import { Sheet } from '@/app/components/ui/Sheet';
 import { colors } from '@/app/constants/theme';
 import { COURSE_DAY_COUNT, REQUIRED_QUIZ_COUNT, REQUIRED_ROUTINE_COUNT } from '@/app/domain/course';

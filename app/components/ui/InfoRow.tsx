@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
+import type { IconName } from '@/app/constants/icons';
+
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
-import type { IconName } from '@/app/constants/icons';
 
 interface InfoRowProps {
   icon: IconName;

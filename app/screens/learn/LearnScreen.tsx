@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CourseLinkCard } from '@/app/components/course/CourseLinkCard';
 import { MissingContent } from '@/app/components/learn/MissingContent';
 import { SafeSleepCard } from '@/app/components/learn/SafeSleepCard';
 import { TopicGrid } from '@/app/components/learn/TopicGrid';
@@ -34,6 +35,7 @@ export function LearnScreen() {
         </View>
       }
     >
+      <CourseLinkCard />
       {hasContent === true && (
         <>
           <ProExpiredBanner message={t('learn.expired')} />
