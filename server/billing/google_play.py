@@ -44,7 +44,7 @@ class GooglePlayVerifier(ReceiptVerifier):
     def __init__(self) -> None:
         if not (settings.GOOGLE_PLAY_PACKAGE_NAME and settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE):
             raise StoreUnavailableError("Google Play is not configured on this server.")
-        self.credentials = Credentials.from_service_account_file(
+        self.credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
             settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE, scopes=[SCOPE]
         )
 

@@ -5,9 +5,9 @@ from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
 
 from celery import shared_task
+from celery.exceptions import OperationalError
 from django.db import transaction
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
 from accounts.models import User
 from accounts.services import increment_revision, lock_account

@@ -1,4 +1,4 @@
-from typing import cast
+from typing import Any, cast
 
 from django.db import transaction
 from django.http import HttpResponse
@@ -27,7 +27,7 @@ from course.serializers import (
 from course.services import record_attempt, update_credits
 from course.state import build_course_state
 
-COURSE_RESPONSES = {200: CourseSerializer, **ERROR_RESPONSES}
+COURSE_RESPONSES: dict[Any, Any] = {200: CourseSerializer, **ERROR_RESPONSES}
 
 
 def build_course_response(user: User) -> Response:

@@ -3,8 +3,8 @@ from smtplib import SMTPRecipientsRefused
 from unittest.mock import Mock
 
 import pytest
+from celery.exceptions import OperationalError
 from django.core.mail.backends.locmem import EmailBackend
-from kombu.exceptions import OperationalError
 
 from course.models import CertificateDelivery
 from course.tasks import enqueue_due_deliveries, get_retry_delay, send_delivery
