@@ -46,6 +46,7 @@ export type StackRoutes = {
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
+  SleepImport: undefined;
   // Learn
   Article: { slug: string };
   ArticleSearch: undefined;

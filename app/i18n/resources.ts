@@ -13,6 +13,7 @@ import * as recommendations from './messages/recommendations';
 import * as quiz from './messages/quiz';
 import * as profile from './messages/profile';
 import * as reminders from './messages/reminders';
+import * as quiz from './messages/quiz';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as safeSleep from './messages/safeSleep';
@@ -41,9 +42,9 @@ export function getMessages(language: Language) {
     learn: learn[language],
     recommendations: recommendations[language],
     legal: legal[language],
-    quiz: quiz[language],
     profile: profile[language],
     reminders: reminders[language],
+    quiz: quiz[language],
     routines: routines[language],
     run: run[language],
     safeSleep: safeSleep[language],

@@ -66,11 +66,6 @@ export function SignedInNavigator() {
         <Stack.Screen name="RunHistory" component={RunHistoryScreen} />
         <Stack.Screen name="Timer" component={TimerScreen} />
         <Stack.Screen name="NightForm" component={NightFormScreen} />
-        <Stack.Screen name="Article" component={ArticleScreen} />
-        <Stack.Screen name="ArticleSearch" component={ArticleSearchScreen} />
-        <Stack.Screen name="Quiz" component={QuizScreen} />
-        <Stack.Screen name="SafeSleep" component={SafeSleepScreen} />
-        <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="SleepData" component={SleepDataScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
@@ -79,6 +74,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="StarPlan" component={StarPlanScreen} />
         <Stack.Screen name="StarTaskForm" component={StarTaskFormScreen} />
         <Stack.Screen name="SleepImport" component={SleepImportScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="ArticleSearch" component={ArticleSearchScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="SafeSleep" component={SafeSleepScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="CertificateForm" component={CertificateFormScreen} />
