@@ -6,6 +6,8 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 django_stubs_ext.monkeypatch()
 
@@ -28,7 +30,9 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
 def build_channel_layers(redis_url: str) -> dict[str, Any]:
     # The pub/sub layer, unlike the default Redis layer, survives idle periods and restarts.
     backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
-    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [redis_url]}}}
+    # One retry replaces a connection that a restart of Redis has closed.
+    host = {"address": redis_url, "retry": Retry(NoBackoff(), retries=1)}
+    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [host]}}}
 
 
 INSTALLED_APPS = [
