@@ -14,6 +14,10 @@ export type StackRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  PasswordReset: { email: string };
+  PasswordCode: { email: string };
+  PasswordChange: undefined;
+  PartnerAccess: undefined;
   Onboarding: undefined;
   Privacy: undefined;
   Terms: undefined;
@@ -23,16 +27,38 @@ export type StackRoutes = {
 
   // Routines
   RoutineEditor: { routineId?: string };
+  Routines: undefined;
   Run: undefined;
+  RunHistory: undefined;
+  Timer: undefined;
 
   // Sleep
   NightForm: { night?: string };
 
+  // Stars and reminders
+  StarPlan: undefined;
+  StarTaskForm: { taskId?: string };
+  RewardForm: { rewardId?: string };
+  StarHistory: undefined;
+  Reminders: undefined;
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
   // Learn
   Article: { slug: string };
+  // Documents
+  Board: { routineId: string };
+  SleepData: undefined;
+  SleepImport: undefined;
+  // Learn
+  Article: { slug: string };
+  // Stars and reminders
+  Reminders: undefined;
 
   // Store and course
-  Store: undefined;
+  Store: { plan: 'course' } | undefined;
+  Course: undefined;
+  CertificateForm: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

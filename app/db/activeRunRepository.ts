@@ -12,8 +12,21 @@ export async function findActiveRun(db: Executor, childId: string): Promise<Acti
   return row?.run ?? null;
 }
 
+export async function listActiveRuns(db: Executor): Promise<ActiveRun[]> {
+  const rows = await db.select().from(activeRuns);
+  return rows.map((row) => row.run);
+}
+
 export function saveActiveRun(db: Executor, run: ActiveRun): Promise<void> {
   return replaceRows(db, activeRuns, [{ childId: run.childId, run }]);
+}
+
+/** A child has one run at a time. Returns the run in progress, which is `run` if there was none. */
+export async function startActiveRun(db: Executor, run: ActiveRun): Promise<ActiveRun> {
+  const existingRun = await findActiveRun(db, run.childId);
+  if (existingRun) return existingRun;
+  await saveActiveRun(db, run);
+  return run;
 }
 
 export async function endActiveRun(db: Executor, run: ActiveRun, now: Date): Promise<void> {

@@ -4,9 +4,20 @@ export const en = {
   invalid: 'Some of the details were not valid.',
   invalid_credentials: 'The e-mail address or password is not right.',
   email_taken: 'This address already has an account. Sign in instead.',
+  throttled: 'That was too many tries. Please wait a while and try again.',
+  request_too_large: 'That was too large to send.',
+  invalid_code: 'That code is not right, or it has expired.',
+  code_attempts_exceeded: 'That was too many tries. Please ask for a new code.',
+  apple_sign_in_failed: 'Apple could not confirm your sign-in. Please try again.',
+  apple_unavailable: 'Apple can’t be reached right now. Please try again in a few minutes.',
+  apple_email_taken: 'This e-mail address already has an account. Sign in with your password.',
+  apple_email_missing: 'Apple didn’t share an e-mail address. Please create an account instead.',
   not_found: 'It refers to something that no longer exists.',
   child_not_found: 'That child’s profile was deleted on another device.',
   not_enough_stars: 'Not enough stars: they were already spent on another device.',
+  course_not_completed: 'The certificate is ready once you have completed the course.',
+  certificate_already_requested: 'The certificate was already requested. You can resend it.',
+  resend_limit_reached: 'The certificate was resent three times. You can still open the PDF.',
 };
 
 export const de: typeof en = {
@@ -15,7 +26,20 @@ export const de: typeof en = {
   invalid: 'Einige Angaben waren ungültig.',
   invalid_credentials: 'E-Mail-Adresse oder Passwort stimmen nicht.',
   email_taken: 'Für diese Adresse gibt es schon ein Konto. Melde dich stattdessen an.',
+  throttled: 'Das waren zu viele Versuche. Bitte warte etwas und versuch es dann noch einmal.',
+  request_too_large: 'Das war zu groß zum Senden.',
+  invalid_code: 'Der Code stimmt nicht oder ist abgelaufen.',
+  code_attempts_exceeded: 'Das waren zu viele Versuche. Bitte fordere einen neuen Code an.',
+  apple_sign_in_failed: 'Apple konnte die Anmeldung nicht bestätigen. Versuch es noch einmal.',
+  apple_unavailable: 'Apple ist gerade nicht erreichbar. Versuch es in ein paar Minuten wieder.',
+  apple_email_taken: 'Für diese Adresse gibt es schon ein Konto. Melde dich mit Passwort an.',
+  apple_email_missing: 'Apple hat keine E-Mail-Adresse übermittelt. Bitte erstelle ein Konto.',
   not_found: 'Die Änderung bezieht sich auf etwas, das es nicht mehr gibt.',
   child_not_found: 'Das Profil dieses Kindes wurde auf einem anderen Gerät gelöscht.',
   not_enough_stars: 'Nicht genug Sterne: Sie wurden schon auf einem anderen Gerät eingelöst.',
+  course_not_completed: 'Die Bescheinigung gibt es, sobald du den Kurs abgeschlossen hast.',
+  certificate_already_requested:
+    'Die Bescheinigung wurde schon angefordert. Du kannst sie erneut senden.',
+  resend_limit_reached:
+    'Die Bescheinigung wurde dreimal erneut gesendet. Das PDF kannst du weiter öffnen.',
 };
