@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels.layers import channel_layers
 from django.db import transaction
 from redis import RedisError
 
@@ -35,7 +35,7 @@ async def send_to_devices(user_id: UUID, event: dict[str, Any]) -> None:
     """Send `event`, or log the failure: a device that misses it catches up at its next sync."""
     try:
         async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(get_group_name(user_id), event)
+            await channel_layers["default"].group_send(get_group_name(user_id), event)
     except (RedisError, TimeoutError) as error:
         logger.warning("Publishing %s failed with %s.", event["type"], type(error).__name__)
 

@@ -1,8 +1,7 @@
 from django.urls import include, path
 
-from dev.views import TestAccountView, show_mailbox
 from dev.mailbox import show_attachment, show_mailbox
-from dev.views import TestAccountView
+from dev.views import TestAccountView, show_mailbox
 
 urlpatterns = [
     path("dev/accounts", TestAccountView.as_view()),

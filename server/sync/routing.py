@@ -13,8 +13,9 @@ class UnknownPathConsumer(AsyncWebsocketConsumer):
 
 
 websocket_router = URLRouter(
+    # The type stubs of `path` and `re_path` accept only HTTP views.
     [
-        path("sync/socket", RevisionConsumer.as_asgi()),
-        re_path("", UnknownPathConsumer.as_asgi()),
+        path("sync/socket", RevisionConsumer.as_asgi()),  # type: ignore[arg-type, list-item]
+        re_path("", UnknownPathConsumer.as_asgi()),  # type: ignore[arg-type, list-item]
     ]
 )

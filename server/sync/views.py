@@ -2,7 +2,6 @@ from typing import cast
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -30,10 +29,7 @@ class SyncView(APIView):
                 f"ops has {len(body['ops'])} items; the limit is {MAX_OP_COUNT}.",
                 status.HTTP_413_REQUEST_ENTITY_TOO_LARGE,
             )
-        try:
-            return Response(synchronize_account(cast(User, request.user), **body))
-        except User.DoesNotExist as error:
-            raise AuthenticationFailed("The account was deleted during the request.") from error
+        return Response(synchronize_account(cast(User, request.user), **body))
 
 
 class SocketTicketView(APIView):

@@ -1,8 +1,11 @@
 """Sends generated valid and invalid requests to every operation in the OpenAPI file."""
 
+from zoneinfo import ZoneInfo
+
 import pytest
 import schemathesis
 from django.conf import settings
+from django.core.management import call_command
 from django.core.signals import request_finished, request_started
 from django.core.wsgi import get_wsgi_application
 from django.db import close_old_connections, transaction
@@ -16,6 +19,8 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+from dev.account_templates import ACCOUNT_TEMPLATES
+
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -23,8 +28,16 @@ CHECKS = [
     response_schema_conformance,
 ]
 
+django_application = get_wsgi_application()
+
+
+def handle_request(environ, start_response):
+    """Add the client address, which a WSGI server sets and Schemathesis does not."""
+    return django_application(environ | {"REMOTE_ADDR": "127.0.0.1"}, start_response)
+
+
 schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
-schema.app = get_wsgi_application()
+schema.app = handle_request
 
 
 @pytest.fixture(autouse=True)
@@ -37,6 +50,15 @@ def keep_connection_open():
         signal.connect(close_old_connections)
 
 
+@pytest.fixture
+def course_user(user):
+    """An account with a completed course, to which the gated endpoints return their content."""
+    call_command("load_content")
+    for apply_step in ACCOUNT_TEMPLATES["completed-course"]:
+        apply_step(user, ZoneInfo("UTC"))
+    return user
+
+
 @schema.parametrize()
 @hypothesis_settings(
     max_examples=40,
@@ -45,11 +67,11 @@ def keep_connection_open():
     deadline=None,
     suppress_health_check=list(HealthCheck),
 )
-def test_response_conforms_to_the_schema(case, user):
+def test_response_conforms_to_the_schema(case, course_user):
     # The rollback keeps one example from deleting the account or using up a rate limit.
     with transaction.atomic():
         headers = {
-            "Authorization": f"Bearer {AccessToken.for_user(user)}",
+            "Authorization": f"Bearer {AccessToken.for_user(course_user)}",
             # The WSGI transport of Schemathesis does not decompress responses.
             "Accept-Encoding": "identity",
         }
