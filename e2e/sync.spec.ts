@@ -1,4 +1,5 @@
 import { signIn } from './support/accountFlows';
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createFirstRoutine } from './support/routineFlows';
 import { logLastNight } from './support/sleepFlows';
@@ -31,4 +32,19 @@ test('acceptance 11: offline changes survive a restart and reach a second device
   await expect(device.getText('Synced')).toBeVisible();
   await expect(secondDevice.getText('10 h 05 min')).toBeVisible();
   await expect(secondDevice.getText(/^3 steps/)).toBeVisible();
+});
+
+test('an open device returns to Welcome when its account is deleted elsewhere', async ({
+  device,
+  t,
+}) => {
+  const { access } = await device.launchWithAccount('basic');
+  await expect(device.getText('Synced')).toBeVisible();
+
+  await fetch(`${API_URL}/account`, {
+    method: 'DELETE',
+    headers: { Authorization: `Bearer ${access}` },
+  });
+
+  await expect(device.getControl(t('auth.createAccount'))).toBeVisible();
 });

@@ -20,8 +20,8 @@ function checkHealth(apiUrl: string): Promise<boolean> {
   );
 }
 
-/** Runs `useServer` against the Django server, on its own database beside DATABASE_URL's. */
-export async function runWithServer(useServer: (apiUrl: string) => Promise<void>): Promise<void> {
+/** Runs `runScenario` against the Django server, on its own database beside DATABASE_URL's. */
+export async function runWithServer(runScenario: (apiUrl: string) => Promise<void>): Promise<void> {
   const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const command = ['-C', 'server', 'run', 'python', '-m', 'dev.simulation.serve', String(port)];
@@ -34,7 +34,7 @@ export async function runWithServer(useServer: (apiUrl: string) => Promise<void>
       }
       await sleep(200);
     }
-    await useServer(apiUrl);
+    await runScenario(apiUrl);
   } finally {
     server.kill();
   }

@@ -1,5 +1,7 @@
 /** Random writes, limited like the app's screens to what the device currently stores. */
 
+import { v5 as uuidV5 } from 'uuid';
+
 import type { Executor } from '@/app/db/database';
 import { deleteRecord, saveRecords } from '@/app/db/localWrites';
 import { getVersions, listAllRecords } from '@/app/db/recordStore';
@@ -12,7 +14,6 @@ import {
   buildStarEvent,
   buildStep,
 } from '@/test/records';
-import { v5 as uuidV5 } from 'uuid';
 
 import type { Random } from './random';
 
