@@ -41,19 +41,14 @@ export type StackRoutes = {
   RewardForm: { rewardId?: string };
   StarHistory: undefined;
   Reminders: undefined;
-  // Documents
-  Board: { routineId: string };
-  SleepData: undefined;
-  // Learn
-  Article: { slug: string };
+
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
   SleepImport: undefined;
+
   // Learn
   Article: { slug: string };
-  // Stars and reminders
-  Reminders: undefined;
 
   // Store and course
   Store: { plan: 'course' } | undefined;
