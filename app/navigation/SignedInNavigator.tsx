@@ -22,6 +22,12 @@ import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
 import { TermsScreen } from '@/app/screens/profile/TermsScreen';
 import { RemindersScreen } from '@/app/screens/reminders/RemindersScreen';
 import { SleepImportScreen } from '@/app/screens/documents/SleepImportScreen';
+import { SleepImportScreen } from '@/app/screens/documents/SleepImportScreen';
+import { ArticleScreen } from '@/app/screens/learn/ArticleScreen';
+import { ArticleSearchScreen } from '@/app/screens/learn/ArticleSearchScreen';
+import { QuizScreen } from '@/app/screens/learn/QuizScreen';
+import { SafeSleepScreen } from '@/app/screens/learn/SafeSleepScreen';
+import { TopicScreen } from '@/app/screens/learn/TopicScreen';
 import { PartnerAccessScreen } from '@/app/screens/profile/PartnerAccessScreen';
 import { PasswordChangeScreen } from '@/app/screens/profile/PasswordChangeScreen';
 import { PrivacyScreen } from '@/app/screens/profile/PrivacyScreen';
@@ -71,6 +77,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="StarPlan" component={StarPlanScreen} />
         <Stack.Screen name="StarTaskForm" component={StarTaskFormScreen} />
         <Stack.Screen name="SleepImport" component={SleepImportScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="ArticleSearch" component={ArticleSearchScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="SafeSleep" component={SafeSleepScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="CertificateForm" component={CertificateFormScreen} />

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Card } from '@/app/components/ui/Card';
+import { InfoRow } from '@/app/components/ui/InfoRow';
 import { Text } from '@/app/components/ui/Text';
 import { colors } from '@/app/constants/theme';
-
-import { InfoRow } from '@/app/components/ui/InfoRow';
 
 export function InsurerSteps() {
   const { t } = useTranslation();
@@ -16,19 +15,19 @@ export function InsurerSteps() {
         {t('course.insurer.title')}
       </Text>
       <InfoRow
-        icon="numeric-1"
+        icon="draw-pen"
         color={colors.accent3}
         title={t('course.insurer.certificate.title')}
         message={t('course.insurer.certificate.message')}
       />
       <InfoRow
-        icon="numeric-2"
+        icon="receipt-text"
         color={colors.accent3}
         title={t('course.insurer.invoice.title')}
         message={t(`course.insurer.invoice.${store}`)}
       />
       <InfoRow
-        icon="numeric-3"
+        icon="send"
         color={colors.accent3}
         title={t('course.insurer.submit.title')}
         message={t('course.insurer.submit.message')}
