@@ -18,9 +18,13 @@ const LAYERS = [
 ];
 
 const DEVELOPMENT_IMPORTS = {
-  group: ['@/dev/*', '@/e2e/*', '@/test/*', './dev/*', '../*'],
+  group: ['@/bench/*', '@/dev/*', '@/e2e/*', '@/test/*', './dev/*', '../*'],
   message: 'Source imports no development code, and reaches other directories through "@/".',
 };
+const ZOD_IMPORTS = ['zod', '@hookform/resolvers/zod'].map((name) => ({
+  name,
+  message: 'Use zod/v3 and standardSchemaResolver: this entry point bundles all of zod’s locales.',
+}));
 const DOMAIN_IMPORTS = {
   group: ['react', 'react-*', 'expo', 'expo-*'],
   message: 'app/domain holds pure rules, without React or I/O.',
@@ -41,7 +45,7 @@ const layerConfigs = LAYERS.flatMap((layer, index) =>
     return {
       files: [`app/${directory}/**`],
       ignores: ['**/__tests__/**'],
-      rules: { 'no-restricted-imports': ['error', { patterns }] },
+      rules: { 'no-restricted-imports': ['error', { patterns, paths: ZOD_IMPORTS }] },
     };
   }),
 );

@@ -1,4 +1,4 @@
-/** Exports the iOS and Android bundles, and fails unless they are bytecode without dev code. */
+/** Exports the iOS and Android bundles, and checks their format, content and size. */
 
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -6,6 +6,8 @@ import path from 'node:path';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|test|bench)\//;
+const MAX_BUNDLE_MEGABYTES = 6;
+const EXPECTED_FONT_COUNT = 5;
 const TEST_LOGIN_DOMAIN = 'moonstep.test';
 
 function checkBundle(platform: string): void {
@@ -28,11 +30,29 @@ function checkBundle(platform: string): void {
   if (developmentSources.length > 0) {
     throw new Error(`${bundlePath} holds ${developmentSources.join(', ')}.`);
   }
-  console.log(`${platform}: ${(bundle.length / 1e6).toFixed(2)} MB of Hermes bytecode`);
+
+  const megabytes = bundle.length / 1e6;
+  const size = `${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode`;
+  if (megabytes > MAX_BUNDLE_MEGABYTES)
+    throw new Error(`${size} exceeds ${MAX_BUNDLE_MEGABYTES} MB.`);
+  console.log(`${size}, at most ${MAX_BUNDLE_MEGABYTES}: met`);
+}
+
+/** An import from a font package's index would ship every weight, or every icon set. */
+function checkFontCount(platform: string): void {
+  const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8'));
+  const assets: { ext: string }[] = fileMetadata[platform].assets;
+  const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
+  if (fontCount !== EXPECTED_FONT_COUNT) {
+    throw new Error(`${platform} ships ${fontCount} fonts; expected ${EXPECTED_FONT_COUNT}.`);
+  }
 }
 
 execFileSync('expo', ['export', '--source-maps'], {
   stdio: 'inherit',
   env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
 });
-['ios', 'android'].forEach(checkBundle);
+for (const platform of ['ios', 'android']) {
+  checkBundle(platform);
+  checkFontCount(platform);
+}

@@ -55,11 +55,8 @@ export type StackRoutes = {
   Topic: { topicId: TopicId };
 
   // Documents
-  SleepImport: undefined;
 
   // Learn
-  Article: { slug: string };
-  // Stars and reminders
 
   // Store and course
   Store: { plan: 'course' } | undefined;

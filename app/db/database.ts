@@ -53,6 +53,11 @@ export class Database {
     });
   }
 
+  /** Resolves when the reads and writes requested so far have finished. */
+  waitForQueuedWork(): Promise<void> {
+    return this.mutex.runExclusive(() => undefined);
+  }
+
   /** Returns the function that removes `listener`. */
   addCommitListener(listener: CommitListener): () => void {
     this.listeners.add(listener);

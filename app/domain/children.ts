@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Child, Draft, IsoDate } from './records';
 import { createTextSchema } from './text';

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const emailSchema = z.string().trim().toLowerCase().pipe(z.email('email'));
+export const emailSchema = z.string().trim().toLowerCase().email('email');
 
 const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, 'tooLong');
 const currentPasswordSchema = passwordSchema.min(1, 'required');

@@ -1,5 +1,5 @@
 import { v5 as uuidv5 } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Draft, Reward, StarEvent, StarTask } from './records';
 import { createTextSchema } from './text';

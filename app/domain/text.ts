@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Counts Unicode code points, as the server does. `String.length` counts UTF-16 units. */
 export function countCodePoints(text: string): number {

@@ -1,5 +1,3 @@
-import { useId } from 'react';
-
 import { findTonightRoutine, listRoutines } from '@/app/db/routineRepository';
 import { activeRuns } from '@/app/db/schema/activeRuns';
 import { routineRuns, routines } from '@/app/db/schema/records';
@@ -9,16 +7,6 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 export function useRoutines(childId: string) {
   return useDatabaseQuery({
     key: ['routines', childId],
-    tables: [routines],
-    read: (db) => listRoutines(db, childId),
-  });
-}
-
-/** Never returns a cached result, which could predate the last save and would then fill a form. */
-export function useUncachedRoutines(childId: string) {
-  const instanceId = useId();
-  return useDatabaseQuery({
-    key: ['routines', childId, instanceId],
     tables: [routines],
     read: (db) => listRoutines(db, childId),
   });

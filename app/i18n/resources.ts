@@ -13,7 +13,6 @@ import * as recommendations from './messages/recommendations';
 import * as quiz from './messages/quiz';
 import * as profile from './messages/profile';
 import * as reminders from './messages/reminders';
-import * as quiz from './messages/quiz';
 import * as routines from './messages/routines';
 import * as run from './messages/run';
 import * as safeSleep from './messages/safeSleep';

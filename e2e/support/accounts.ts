@@ -26,8 +26,11 @@ export function createTestEmail(): string {
 }
 
 /** Creates an account from one of the templates in server/dev/account_templates.py. */
-export async function createAccount(template: string): Promise<Session> {
+export async function createAccount(
+  template: string,
+  history?: { historyDays: number; seed: number },
+): Promise<Session> {
   const email = createTestEmail();
-  const body = { template, email, timeZone: TIME_ZONE };
+  const body = { template, email, timeZone: TIME_ZONE, ...history };
   return { ...(await postJson<Schemas['TokenPair']>('/dev/accounts', body)), email };
 }

@@ -11,3 +11,6 @@ class TestAccountSerializer(serializers.Serializer[Any]):
     timeZone = serializers.ChoiceField(sorted(available_timezones()))
     # The reserved domain keeps this endpoint from signing in to a normal account.
     email = serializers.RegexField(r"^[a-z0-9-]+@moonstep\.test$")
+    # For benchmarks: a generated family with this many days of records, added to the template.
+    historyDays = serializers.IntegerField(min_value=0, max_value=5000, default=0)
+    seed = serializers.IntegerField(default=1)

@@ -1,7 +1,7 @@
 from django.urls import include, path
 
 from dev.mailbox import show_attachment, show_mailbox
-from dev.views import TestAccountView, show_mailbox
+from dev.views import TestAccountView
 
 urlpatterns = [
     path("dev/accounts", TestAccountView.as_view()),

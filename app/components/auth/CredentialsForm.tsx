@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
   const { publicApi, expiredEmail, startSession } = useSession();
   const isSignUp = mode === 'signUp';
   const form = useForm({
-    resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
+    resolver: standardSchemaResolver(isSignUp ? signUpSchema : signInSchema),
     defaultValues: { email: isSignUp ? '' : (expiredEmail ?? ''), password: '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function CertificateForm({ enrollment }: { enrollment: Enrollment }) {
   );
   const { sendCertificate, isPending, isSuccess } = useSendCertificate(mode === 'resend');
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(certificateRecipientSchema),
+    resolver: standardSchemaResolver(certificateRecipientSchema),
     defaultValues: {
       name: enrollment.certificateName ?? '',
       email: enrollment.certificateEmail ?? account.email,

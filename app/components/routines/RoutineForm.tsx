@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -42,7 +42,7 @@ export function RoutineForm({ childId, routine, isDeleted }: RoutineFormProps) {
   const saveAndClose = useSaveRecord('routine');
   const saveAndStay = useSaveRecord('routine');
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(routineFormSchema),
+    resolver: standardSchemaResolver(routineFormSchema),
     defaultValues: {
       name: routine?.name ?? t('routines.defaultName'),
       steps: routine?.steps ?? [],

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { Banner } from '@/app/components/ui/Banner';
@@ -34,6 +35,8 @@ export function StepList({ steps, header, onChange }: StepListProps) {
   const { t } = useTranslation();
   const { isPro, requirePro } = useEntitlement();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  // The horizontal offset leaves iOS's swipe-back gesture to the navigator.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]));
 
   const openSheet = (nextSheet: OpenSheet) => {
     Keyboard.dismiss();
@@ -74,6 +77,7 @@ export function StepList({ steps, header, onChange }: StepListProps) {
         data={steps}
         keyExtractor={(step) => step.id}
         initialNumToRender={MAX_STEP_COUNT}
+        panGesture={panGesture}
         shouldUpdateActiveItem
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: layout.gutter }}

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type PropsWithChildren, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function StepSheet(props: StepSheetProps) {
   const { title, step, canCustomize, onSubmit, onClose, children } = props;
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(stepFormSchema),
+    resolver: standardSchemaResolver(stepFormSchema),
     defaultValues: { title: step.title, icon: step.icon, timerMinutes: step.timerMinutes },
   });
   const icon = useController({ control, name: 'icon' }).field;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function RewardForm({ childId, reward }: { childId: string; reward?: Rewa
   const saveReward = useSaveRecord('reward');
   const [newId] = useState(() => randomUUID());
   const { control, handleSubmit, formState, reset } = useForm({
-    resolver: zodResolver(rewardFormSchema),
+    resolver: standardSchemaResolver(rewardFormSchema),
     defaultValues: {
       title: reward?.title ?? '',
       icon: reward?.icon ?? 'gift',

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -21,7 +21,7 @@ export function StarTaskForm({ childId, task }: { childId: string; task?: StarTa
   const saveTask = useSaveRecord('starTask');
   const [newId] = useState(() => randomUUID());
   const { control, handleSubmit, formState, reset } = useForm({
-    resolver: zodResolver(starTaskFormSchema),
+    resolver: standardSchemaResolver(starTaskFormSchema),
     defaultValues: {
       title: task?.title ?? '',
       icon: task?.icon ?? 'star',

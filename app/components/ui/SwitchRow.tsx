@@ -28,7 +28,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
         aria-label={title}
         value={value}
         onValueChange={onChange}
-        trackColor={{ true: colors.primary, false: colors.surfaceSolid }}
+        trackColor={{ true: colors.accent1, false: colors.surfaceSolid }}
         thumbColor={colors.textPrimary}
         ios_backgroundColor={colors.surfaceSolid}
       />

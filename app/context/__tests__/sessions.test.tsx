@@ -8,7 +8,7 @@ import type { Sqlite } from '@/app/services/sqlite';
 import { buildSession, buildToken, createFakeAdapter } from '@/test/fakeHttp';
 import { createFakeServices } from '@/test/fakeServices';
 import { createMemorySqlite } from '@/test/memorySqlite';
-import { openProfile } from '@/test/openProfile';
+import { openTab } from '@/test/openTab';
 import { buildChild } from '@/test/records';
 import { advanceTime, enterText, launchApp, pressControl, renderApp } from '@/test/renderApp';
 
@@ -45,7 +45,7 @@ async function signInAgain(): Promise<void> {
 }
 
 async function openSignOut(): Promise<void> {
-  await openProfile();
+  await openTab('Profile');
   await pressControl('Sign out');
 }
 

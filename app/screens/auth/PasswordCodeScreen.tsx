@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function PasswordCodeScreen({ route }: ScreenProps<'PasswordCode'>) {
   const showToast = useShowToast();
   const [isResending, setIsResending] = useState(false);
   const form = useForm({
-    resolver: zodResolver(passwordCodeSchema),
+    resolver: standardSchemaResolver(passwordCodeSchema),
     defaultValues: { code: '', password: '' },
   });
 

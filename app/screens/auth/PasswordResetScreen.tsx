@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
   const { language } = useLanguage();
   const { session, publicApi } = useSession();
   const form = useForm({
-    resolver: zodResolver(passwordResetSchema),
+    resolver: standardSchemaResolver(passwordResetSchema),
     defaultValues: { email: route.params.email },
   });
 

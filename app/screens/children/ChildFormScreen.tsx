@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -40,7 +40,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createChildFormSchema(useNow(), child?.birthDate)),
+    resolver: standardSchemaResolver(createChildFormSchema(useNow(), child?.birthDate)),
     defaultValues: EMPTY_CHILD_FORM,
     // A field that the parent has not touched follows changes from other devices.
     values: child && {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -38,7 +38,7 @@ export function OnboardingScreen() {
   const [slideIndex, setSlideIndex] = useSetting(SLIDE_INDEX);
   const [draft, setDraft] = useSetting(DRAFT);
   const { control, handleSubmit, subscribe, trigger } = useForm({
-    resolver: zodResolver(createChildFormSchema(useNow())),
+    resolver: standardSchemaResolver(createChildFormSchema(useNow())),
     defaultValues: draft,
     mode: 'onChange',
   });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
   const { api, email } = useAccount();
   const showToast = useShowToast();
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', password: '' },
   });
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;

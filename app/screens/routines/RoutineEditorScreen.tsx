@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/app/constants/routes';
 import { useSelectedChild } from '@/app/context/SelectedChildContext';
 import { canEditRoutine } from '@/app/domain/routines';
 import { useEntitlement } from '@/app/hooks/useEntitlement';
-import { useUncachedRoutines } from '@/app/hooks/useRoutines';
+import { useRoutines } from '@/app/hooks/useRoutines';
 
 export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   const { routineId } = route.params;
@@ -15,7 +15,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   const { isPro } = useEntitlement();
   // Pro that expires while the editor is open must not discard the changes.
   const [wasProAtMount] = useState(isPro);
-  const routines = useUncachedRoutines(child.id);
+  const routines = useRoutines(child.id);
   if (!routines) return <Screen />;
 
   const routine = routines.find(({ id }) => id === routineId);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +46,7 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
   const saveEntry = useSaveSleepEntry();
   const schema = createNightFormSchema(child.id, editedEntry, now);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: initial.values,
   });
   const { errors, touchedFields, isDirty, isSubmitted, isSubmitting } = formState;

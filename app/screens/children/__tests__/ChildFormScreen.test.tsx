@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { listChildren } from '@/app/db/childRepository';
-import { openProfile } from '@/test/openProfile';
+import { openTab } from '@/test/openTab';
 import { buildChild } from '@/test/records';
 import { enterText, pickValue, pressControl, renderApp } from '@/test/renderApp';
 
 async function openForm(): Promise<void> {
-  await openProfile();
+  await openTab('Profile');
   await pressControl(/years · bed at/);
 }
 

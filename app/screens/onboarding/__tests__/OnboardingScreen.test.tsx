@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openProfile } from '@/test/openProfile';
+import { openTab } from '@/test/openTab';
 import { enterText, launchApp, pickValue, pressControl, renderApp } from '@/test/renderApp';
 
 const renderOnboarding = () => renderApp({ records: { child: [] } });
@@ -35,7 +35,7 @@ test('starts empty again after the first child was deleted', async () => {
   await pressControl('Continue');
   await pressControl('Let’s begin');
 
-  await openProfile();
+  await openTab('Profile');
   await pressControl(/years · bed at/);
   await pressControl('Delete this profile');
   await pressControl('Delete');

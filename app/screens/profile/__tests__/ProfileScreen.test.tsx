@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapter } from '@/test/fakeHttp';
-import { openProfile } from '@/test/openProfile';
+import { openTab } from '@/test/openTab';
 import { enterText, pressControl, renderApp } from '@/test/renderApp';
 
 test.each([
@@ -11,14 +11,14 @@ test.each([
 ] as const)('shows the status of the %s plan', async (accessLevel, expectedStatus) => {
   await renderApp({ accessLevel });
 
-  await openProfile();
+  await openTab('Profile');
 
   expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
 });
 
 test('deleting the account needs an acknowledgement', async () => {
   await renderApp();
-  await openProfile();
+  await openTab('Profile');
 
   await pressControl('Delete account');
 
@@ -27,7 +27,7 @@ test('deleting the account needs an acknowledgement', async () => {
 
 test('deleting the account offline asks for a connection', async () => {
   await renderApp();
-  await openProfile();
+  await openTab('Profile');
   await pressControl('Delete account');
 
   await pressControl('I know this can’t be undone', 'checkbox');
@@ -46,7 +46,7 @@ test('a wrong current password keeps the form open with its error', async () => 
     url === '/auth/password/change' ? { status: 400, body } : null,
   );
   await renderApp({ services: { httpAdapter } });
-  await openProfile();
+  await openTab('Profile');
   await pressControl('Change password');
 
   await enterText('Current password', 'wrong');
