@@ -5,6 +5,7 @@ import { saveAccountState } from '@/app/db/accountStateRepository';
 import type { Course } from '@/app/domain/course';
 import { buildCourse } from '@/test/courses';
 import { createFakeAdapter, type FakeServer } from '@/test/fakeHttp';
+import { pressTab } from '@/test/pressTab';
 import { advanceTime, enterText, pressControl, renderApp } from '@/test/renderApp';
 
 const COMPLETED = buildCourse({ status: 'completed', quizzesPassed: 7, routinesCompleted: 12 });
@@ -30,7 +31,7 @@ async function openCourse(course: Course) {
     services: { httpAdapter },
     seedDatabase: (db) => saveAccountState(db, { course }),
   });
-  await pressControl(/^Learn/);
+  await pressTab('Learn');
   await pressControl(/^Sleep course: /);
   return certificateServer;
 }

@@ -8,6 +8,7 @@ import { type Billing, unavailableBilling } from '@/app/services/billing';
 import { buildCourse } from '@/test/courses';
 import { createFakeBilling, PRO_ENTITLEMENT, RECEIPT } from '@/test/fakeBilling';
 import { createFakeAdapter } from '@/test/fakeHttp';
+import { pressTab } from '@/test/pressTab';
 import { advanceTime, pressControl, renderApp } from '@/test/renderApp';
 
 interface StoreOptions {
@@ -38,7 +39,7 @@ async function openStore({
     services: { billing, httpAdapter },
     seedDatabase: (db) => saveAccountState(db, { course }),
   });
-  await pressControl(/^Profile/);
+  await pressTab('Profile');
   await pressControl(/Moonstep (Basic|Pro)/);
 }
 
