@@ -1,7 +1,7 @@
 import { signIn } from './support/accountFlows';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { createFirstRoutine } from './support/routineFlows';
+import { addCatalogSteps, createFirstRoutine } from './support/routineFlows';
 import { logLastNight } from './support/sleepFlows';
 
 test('acceptance 11: offline changes survive a restart and reach a second device', async ({
@@ -18,8 +18,7 @@ test('acceptance 11: offline changes survive a restart and reach a second device
   await device.setOffline(true);
   await logLastNight(device);
   await device.pressControl(t('routines.editTitle'));
-  await device.pressControl(t('routines.addStep'));
-  await device.pressControl(t('routines.catalog.cuddle'));
+  await addCatalogSteps(device, ['cuddle']);
   await device.pressControl(t('routines.save'));
   await expect(device.getControl(t('routines.save'))).toBeHidden();
   await device.launchApp();
