@@ -23,7 +23,7 @@ const DEVELOPMENT_IMPORTS = {
 };
 const ZOD_IMPORTS = ['zod', '@hookform/resolvers/zod'].map((name) => ({
   name,
-  message: 'Use zod/v3 and standardSchemaResolver: this entry point bundles all of zod’s locales.',
+  message: 'Use zod/v3 and createResolver: this entry point bundles all of zod’s locales.',
 }));
 const DOMAIN_IMPORTS = {
   group: ['react', 'react-*', 'expo', 'expo-*'],

@@ -24,6 +24,182 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+    delete:
+      operationId: account_destroy
+      description: Delete the account with all its rows and stored files.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /articles:
+    get:
+      operationId: articles_retrieve
+      description: Return the articles published or withdrawn after `since`, in all
+        languages.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: The `version` of the previous response.
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArticleChanges'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/apple:
+    post:
+      operationId: auth_apple_create
+      description: Exchange Apple's authorization code for tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppleSession'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/apple/callback:
+    post:
+      operationId: auth_apple_callback_create
+      description: Forward Apple's `form_post` to the app. The code is useless without
+        the app's nonce.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/AppleCallbackRequest'
+        required: true
+      responses:
+        '303':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password/change:
+    post:
+      operationId: auth_password_change_create
+      description: Change the password, and revoke every session except the caller's.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password/confirm:
+    post:
+      operationId: auth_password_confirm_create
+      description: Set a password with an e-mailed code, revoke all sessions, and
+        start a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password/reset:
+    post:
+      operationId: auth_password_reset_create
+      description: E-mail a reset code. The response does not tell whether the account
+        exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/refresh:
     post:
       operationId: auth_refresh_create
@@ -120,6 +296,124 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /course:
+    get:
+      operationId: course_retrieve
+      description: Return the latest enrollment with its confirmed counters.
+      tags:
+      - course
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /course/certificate:
+    get:
+      operationId: course_certificate_retrieve
+      description: Return the PDF of the latest delivery.
+      tags:
+      - course
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: course_certificate_create
+      description: Request the certificate of the latest completed enrollment, once.
+      tags:
+      - course
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CertificateRecipientRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /course/certificate/resend:
+    post:
+      operationId: course_certificate_resend_create
+      description: Send the certificate again, at most three times. The body may correct
+        its recipient.
+      tags:
+      - course
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CertificateCorrectionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /course/offer:
+    get:
+      operationId: course_offer_retrieve
+      description: Return the operator's certification of the course, if there is
+        one.
+      tags:
+      - course
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseOffer'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: health_retrieve
@@ -134,6 +428,88 @@ paths:
                 $ref: '#/components/schemas/Health'
           description: ''
         '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases:
+    post:
+      operationId: purchases_create
+      description: Verify a store's receipt, and return the resulting entitlement
+        and course.
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseState'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /quiz-attempts:
+    post:
+      operationId: quiz_attempts_create
+      description: Grade and store an attempt. Idempotent by `id`.
+      tags:
+      - quiz-attempts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuizAttemptRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GradedAttempt'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /quizzes:
+    get:
+      operationId: quizzes_retrieve
+      description: Return the latest version of every published quiz, in all languages.
+      tags:
+      - quizzes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuizList'
+          description: ''
+        4XX:
           content:
             application/json:
               schema:
@@ -166,6 +542,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /sync/ticket:
+    post:
+      operationId: sync_ticket_create
+      description: Issue the ticket that the WebSocket at `/sync/socket` takes as
+        its first message.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketTicket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
     AccessToken:
@@ -186,6 +584,160 @@ components:
       required:
       - email
       - entitlement
+    AppleCallbackRequest:
+      type: object
+      properties:
+        state:
+          type: string
+          minLength: 1
+          maxLength: 200
+        code:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        error:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - state
+    AppleSession:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        email:
+          type: string
+          format: email
+        isPasswordless:
+          type: boolean
+      required:
+      - access
+      - email
+      - isPasswordless
+      - refresh
+    AppleSignInRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          description: Apple's authorization code.
+          maxLength: 1000
+        nonce:
+          type: string
+          minLength: 1
+          description: The value whose SHA-256 the app sent to Apple.
+          maxLength: 200
+      required:
+      - code
+      - nonce
+    Article:
+      type: object
+      properties:
+        id:
+          type: string
+          description: The slug, which all languages of an item share.
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+        category:
+          type: string
+        title:
+          type: string
+        version:
+          type: integer
+        position:
+          type: integer
+        summary:
+          type: string
+        minutes:
+          type: integer
+        bodyMd:
+          type: string
+      required:
+      - bodyMd
+      - category
+      - id
+      - language
+      - minutes
+      - position
+      - summary
+      - title
+      - version
+    ArticleChanges:
+      type: object
+      properties:
+        articles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Article'
+        withdrawnIds:
+          type: array
+          items:
+            type: string
+        version:
+          type: integer
+      required:
+      - articles
+      - version
+      - withdrawnIds
+    CertificateCorrectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+          description: Initially `en`.
+    CertificateRecipientRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+          description: Initially `en`.
+      required:
+      - email
+      - name
+    Certification:
+      type: object
+      properties:
+        provider:
+          type: string
+        courseId:
+          type: string
+      required:
+      - courseId
+      - provider
     Change:
       oneOf:
       - $ref: '#/components/schemas/ChildUpsertChange'
@@ -319,6 +871,93 @@ components:
       - payload
       - queuedAt
       - recordId
+    Course:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        purchasedAt:
+          type: string
+          format: date-time
+        deadline:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - active
+          - completed
+          - expired
+          type: string
+          x-spec-enum-id: 553f89b0f41c3b5c
+        quizzesPassed:
+          type: integer
+        passedQuizIds:
+          type: array
+          items:
+            type: string
+        routinesCompleted:
+          type: integer
+        lastRoutineDay:
+          type: string
+          format: date
+          nullable: true
+        certificateRequestedAt:
+          type: string
+          format: date-time
+          nullable: true
+        certificateName:
+          type: string
+          nullable: true
+        certificateEmail:
+          type: string
+          nullable: true
+        certificateDeliveryStatus:
+          enum:
+          - queued
+          - delayed
+          - sent
+          - refused
+          - null
+          type: string
+          x-spec-enum-id: 4795d70d83a0efeb
+          nullable: true
+        certificateResendsLeft:
+          type: integer
+        earlierCompletion:
+          allOf:
+          - $ref: '#/components/schemas/Enrollment'
+          nullable: true
+          description: The latest completed enrollment, if this enrollment is not
+            completed.
+      required:
+      - certificateDeliveryStatus
+      - certificateEmail
+      - certificateName
+      - certificateRequestedAt
+      - certificateResendsLeft
+      - deadline
+      - earlierCompletion
+      - id
+      - lastRoutineDay
+      - passedQuizIds
+      - purchasedAt
+      - quizzesPassed
+      - routinesCompleted
+      - status
+      - userId
+    CourseOffer:
+      type: object
+      properties:
+        certification:
+          allOf:
+          - $ref: '#/components/schemas/Certification'
+          nullable: true
+      required:
+      - certification
     CredentialsRequest:
       type: object
       properties:
@@ -400,6 +1039,77 @@ components:
       - payload
       - queuedAt
       - recordId
+    Enrollment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        purchasedAt:
+          type: string
+          format: date-time
+        deadline:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - active
+          - completed
+          - expired
+          type: string
+          x-spec-enum-id: 553f89b0f41c3b5c
+        quizzesPassed:
+          type: integer
+        passedQuizIds:
+          type: array
+          items:
+            type: string
+        routinesCompleted:
+          type: integer
+        lastRoutineDay:
+          type: string
+          format: date
+          nullable: true
+        certificateRequestedAt:
+          type: string
+          format: date-time
+          nullable: true
+        certificateName:
+          type: string
+          nullable: true
+        certificateEmail:
+          type: string
+          nullable: true
+        certificateDeliveryStatus:
+          enum:
+          - queued
+          - delayed
+          - sent
+          - refused
+          - null
+          type: string
+          x-spec-enum-id: 4795d70d83a0efeb
+          nullable: true
+        certificateResendsLeft:
+          type: integer
+      required:
+      - certificateDeliveryStatus
+      - certificateEmail
+      - certificateName
+      - certificateRequestedAt
+      - certificateResendsLeft
+      - deadline
+      - id
+      - lastRoutineDay
+      - passedQuizIds
+      - purchasedAt
+      - quizzesPassed
+      - routinesCompleted
+      - status
+      - userId
     Entitlement:
       type: object
       properties:
@@ -441,6 +1151,27 @@ components:
       required:
       - code
       - message
+    GradedAttempt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        quizId:
+          type: string
+        scorePct:
+          type: integer
+        passed:
+          type: boolean
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - id
+      - passed
+      - quizId
+      - scorePct
     Health:
       type: object
       properties:
@@ -485,6 +1216,199 @@ components:
       required:
       - id
       - status
+    PasswordChangeRequest:
+      type: object
+      properties:
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+          default: en
+          description: The language of the e-mail that the request causes.
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - password
+    PasswordConfirmRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+          default: en
+          description: The language of the e-mail that the request causes.
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+      - password
+    PasswordResetRequest:
+      type: object
+      properties:
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+          default: en
+          description: The language of the e-mail that the request causes.
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    PurchaseState:
+      type: object
+      properties:
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        course:
+          allOf:
+          - $ref: '#/components/schemas/Course'
+          nullable: true
+      required:
+      - course
+      - entitlement
+    Question:
+      type: object
+      properties:
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        correctIndex:
+          type: integer
+        explanation:
+          type: string
+      required:
+      - correctIndex
+      - explanation
+      - options
+      - text
+    Quiz:
+      type: object
+      properties:
+        id:
+          type: string
+          description: The slug, which all languages of an item share.
+        language:
+          enum:
+          - en
+          - de
+          type: string
+          x-spec-enum-id: fe98ee970a2fed33
+        category:
+          type: string
+        title:
+          type: string
+        version:
+          type: integer
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+      required:
+      - category
+      - id
+      - language
+      - questions
+      - title
+      - version
+    QuizAttemptRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        quizId:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[-a-zA-Z0-9_]+$
+        quizVersion:
+          type: integer
+          minimum: 1
+        answers:
+          type: array
+          items:
+            type: integer
+          description: One option index per question.
+        at:
+          type: string
+          format: date-time
+      required:
+      - answers
+      - at
+      - id
+      - quizId
+      - quizVersion
+    QuizList:
+      type: object
+      properties:
+        quizzes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quiz'
+      required:
+      - quizzes
+    ReceiptRequest:
+      type: object
+      properties:
+        store:
+          type: string
+          minLength: 1
+          description: '`app_store` or `google_play`.'
+          maxLength: 20
+        productId:
+          enum:
+          - pro_monthly
+          - pro_yearly
+          - course
+          type: string
+          x-spec-enum-id: 3f21ebd7e74b3ee3
+        receipt:
+          type: string
+          minLength: 1
+          description: A signed transaction or a purchase token.
+          maxLength: 20000
+        timeZone:
+          type: string
+          minLength: 1
+          description: An IANA time-zone name.
+      required:
+      - productId
+      - receipt
+      - store
+      - timeZone
     RefreshTokenRequest:
       type: object
       properties:
@@ -1090,6 +2014,13 @@ components:
       - payload
       - queuedAt
       - recordId
+    SocketTicket:
+      type: object
+      properties:
+        ticket:
+          type: string
+      required:
+      - ticket
     StarEventPayload:
       type: object
       properties:
@@ -1372,6 +2303,10 @@ components:
           type: boolean
         entitlement:
           $ref: '#/components/schemas/Entitlement'
+        course:
+          allOf:
+          - $ref: '#/components/schemas/Course'
+          nullable: true
       required:
       - changes
       - cursor

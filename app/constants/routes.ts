@@ -43,20 +43,18 @@ export type StackRoutes = {
   RewardForm: { rewardId?: string };
   StarHistory: undefined;
   Reminders: undefined;
+
   // Documents
   Board: { routineId: string };
   SleepData: undefined;
   SleepImport: undefined;
+
   // Learn
   Article: { slug: string };
   ArticleSearch: undefined;
   Quiz: { quizId: string };
   SafeSleep: undefined;
   Topic: { topicId: TopicId };
-
-  // Documents
-
-  // Learn
 
   // Store and course
   Store: { plan: 'course' } | undefined;

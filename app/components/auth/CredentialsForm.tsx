@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/app/components/ui/Button';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { PasswordField } from '@/app/components/ui/PasswordField';
 import { Text } from '@/app/components/ui/Text';
 import { useSession } from '@/app/context/SessionContext';
@@ -20,7 +20,7 @@ export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
   const { publicApi, expiredEmail, startSession } = useSession();
   const isSignUp = mode === 'signUp';
   const form = useForm({
-    resolver: standardSchemaResolver(isSignUp ? signUpSchema : signInSchema),
+    resolver: createResolver(isSignUp ? signUpSchema : signInSchema),
     defaultValues: { email: isSignUp ? '' : (expiredEmail ?? ''), password: '' },
   });
 

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, NetworkError } from '@/app/api/errors';
 import { Card } from '@/app/components/ui/Card';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { DiscardSheet } from '@/app/components/ui/DiscardSheet';
 import { ErrorText } from '@/app/components/ui/ErrorText';
 import { Header } from '@/app/components/ui/Header';
@@ -28,7 +28,7 @@ export function CertificateForm({ enrollment }: { enrollment: Enrollment }) {
   );
   const { sendCertificate, isPending, isSuccess } = useSendCertificate(mode === 'resend');
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: standardSchemaResolver(certificateRecipientSchema),
+    resolver: createResolver(certificateRecipientSchema),
     defaultValues: {
       name: enrollment.certificateName ?? '',
       email: enrollment.certificateEmail ?? account.email,

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -10,6 +9,7 @@ import { Banner } from '@/app/components/ui/Banner';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { ConfirmSheet } from '@/app/components/ui/ConfirmSheet';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { DiscardSheet } from '@/app/components/ui/DiscardSheet';
 import { ErrorText } from '@/app/components/ui/ErrorText';
 import { Header } from '@/app/components/ui/Header';
@@ -42,7 +42,7 @@ export function RoutineForm({ childId, routine, isDeleted }: RoutineFormProps) {
   const saveAndClose = useSaveRecord('routine');
   const saveAndStay = useSaveRecord('routine');
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: standardSchemaResolver(routineFormSchema),
+    resolver: createResolver(routineFormSchema),
     defaultValues: {
       name: routine?.name ?? t('routines.defaultName'),
       steps: routine?.steps ?? [],

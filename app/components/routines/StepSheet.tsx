@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type PropsWithChildren, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import { DurationPicker } from '@/app/components/timer/DurationPicker';
 import { Button } from '@/app/components/ui/Button';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { DiscardSheet } from '@/app/components/ui/DiscardSheet';
 import { IconPicker } from '@/app/components/ui/IconPicker';
 import { Sheet } from '@/app/components/ui/Sheet';
@@ -30,7 +30,7 @@ export function StepSheet(props: StepSheetProps) {
   const { title, step, canCustomize, onSubmit, onClose, children } = props;
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(stepFormSchema),
+    resolver: createResolver(stepFormSchema),
     defaultValues: { title: step.title, icon: step.icon, timerMinutes: step.timerMinutes },
   });
   const icon = useController({ control, name: 'icon' }).field;

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/app/components/ui/Card';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { IconPicker } from '@/app/components/ui/IconPicker';
 import { TextField } from '@/app/components/ui/TextField';
 import { REWARD_SUGGESTIONS } from '@/app/constants/starSuggestions';
@@ -22,7 +22,7 @@ export function RewardForm({ childId, reward }: { childId: string; reward?: Rewa
   const saveReward = useSaveRecord('reward');
   const [newId] = useState(() => randomUUID());
   const { control, handleSubmit, formState, reset } = useForm({
-    resolver: standardSchemaResolver(rewardFormSchema),
+    resolver: createResolver(rewardFormSchema),
     defaultValues: {
       title: reward?.title ?? '',
       icon: reward?.icon ?? 'gift',

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/app/components/ui/Card';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { IconPicker } from '@/app/components/ui/IconPicker';
 import { Stepper } from '@/app/components/ui/Stepper';
 import { TextField } from '@/app/components/ui/TextField';
@@ -21,7 +21,7 @@ export function StarTaskForm({ childId, task }: { childId: string; task?: StarTa
   const saveTask = useSaveRecord('starTask');
   const [newId] = useState(() => randomUUID());
   const { control, handleSubmit, formState, reset } = useForm({
-    resolver: standardSchemaResolver(starTaskFormSchema),
+    resolver: createResolver(starTaskFormSchema),
     defaultValues: {
       title: task?.title ?? '',
       icon: task?.icon ?? 'star',

@@ -8,6 +8,54 @@ CREATE TABLE `activeRuns` (
 	`run` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `articles` (
+	`id` text NOT NULL,
+	`language` text NOT NULL,
+	`category` text NOT NULL,
+	`title` text NOT NULL,
+	`version` integer NOT NULL,
+	`position` integer NOT NULL,
+	`summary` text NOT NULL,
+	`minutes` integer NOT NULL,
+	`bodyMd` text NOT NULL,
+	PRIMARY KEY(`id`, `language`)
+);
+--> statement-breakpoint
+CREATE TABLE `contentState` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`version` integer,
+	`checkedAt` text,
+	`hasFailed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `quizAttempts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`quizId` text NOT NULL,
+	`scorePct` integer NOT NULL,
+	`passed` integer NOT NULL,
+	`at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `quizzes` (
+	`id` text NOT NULL,
+	`language` text NOT NULL,
+	`category` text NOT NULL,
+	`title` text NOT NULL,
+	`version` integer NOT NULL,
+	`questions` text NOT NULL,
+	PRIMARY KEY(`id`, `language`)
+);
+--> statement-breakpoint
+CREATE TABLE `readMarks` (
+	`articleId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pendingReceipts` (
+	`receipt` text PRIMARY KEY NOT NULL,
+	`store` text NOT NULL,
+	`productId` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `children` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

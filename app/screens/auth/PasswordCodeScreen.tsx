@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NewPasswordField } from '@/app/components/auth/AuthFields';
 import { AuthFormLayout } from '@/app/components/auth/AuthFormLayout';
 import { Button } from '@/app/components/ui/Button';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { TextField } from '@/app/components/ui/TextField';
 import type { ScreenProps } from '@/app/constants/routes';
 import { useSession } from '@/app/context/SessionContext';
@@ -24,7 +24,7 @@ export function PasswordCodeScreen({ route }: ScreenProps<'PasswordCode'>) {
   const showToast = useShowToast();
   const [isResending, setIsResending] = useState(false);
   const form = useForm({
-    resolver: standardSchemaResolver(passwordCodeSchema),
+    resolver: createResolver(passwordCodeSchema),
     defaultValues: { code: '', password: '' },
   });
 

@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '@/app/components/auth/AuthFields';
 import { AuthFormLayout } from '@/app/components/auth/AuthFormLayout';
+import { createResolver } from '@/app/components/ui/createResolver';
 import type { ScreenProps } from '@/app/constants/routes';
 import { useSession } from '@/app/context/SessionContext';
 import { passwordResetSchema } from '@/app/domain/credentials';
@@ -15,7 +15,7 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
   const { language } = useLanguage();
   const { session, publicApi } = useSession();
   const form = useForm({
-    resolver: standardSchemaResolver(passwordResetSchema),
+    resolver: createResolver(passwordResetSchema),
     defaultValues: { email: route.params.email },
   });
 

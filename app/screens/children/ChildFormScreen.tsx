@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { Banner } from '@/app/components/ui/Banner';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { ConfirmSheet } from '@/app/components/ui/ConfirmSheet';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { DiscardSheet } from '@/app/components/ui/DiscardSheet';
 import { Header } from '@/app/components/ui/Header';
 import { Screen } from '@/app/components/ui/Screen';
@@ -40,7 +40,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(createChildFormSchema(useNow(), child?.birthDate)),
+    resolver: createResolver(createChildFormSchema(useNow(), child?.birthDate)),
     defaultValues: EMPTY_CHILD_FORM,
     // A field that the parent has not touched follows changes from other devices.
     values: child && {

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { SlideIndicator } from '@/app/components/onboarding/SlideIndicator';
 import { SignOutSheet } from '@/app/components/profile/SignOutSheet';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { IconButton } from '@/app/components/ui/IconButton';
 import { Intro } from '@/app/components/ui/Intro';
 import { Screen } from '@/app/components/ui/Screen';
@@ -38,7 +38,7 @@ export function OnboardingScreen() {
   const [slideIndex, setSlideIndex] = useSetting(SLIDE_INDEX);
   const [draft, setDraft] = useSetting(DRAFT);
   const { control, handleSubmit, subscribe, trigger } = useForm({
-    resolver: standardSchemaResolver(createChildFormSchema(useNow())),
+    resolver: createResolver(createChildFormSchema(useNow())),
     defaultValues: draft,
     mode: 'onChange',
   });

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NewPasswordField } from '@/app/components/auth/AuthFields';
 import { AuthFormLayout } from '@/app/components/auth/AuthFormLayout';
 import { Button } from '@/app/components/ui/Button';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { DiscardSheet } from '@/app/components/ui/DiscardSheet';
 import { PasswordField } from '@/app/components/ui/PasswordField';
 import type { ScreenProps } from '@/app/constants/routes';
@@ -21,7 +21,7 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
   const { api, email } = useAccount();
   const showToast = useShowToast();
   const form = useForm({
-    resolver: standardSchemaResolver(passwordChangeSchema),
+    resolver: createResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', password: '' },
   });
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Banner } from '@/app/components/ui/Banner';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { ConfirmSheet } from '@/app/components/ui/ConfirmSheet';
+import { createResolver } from '@/app/components/ui/createResolver';
 import { DiscardSheet } from '@/app/components/ui/DiscardSheet';
 import { ErrorText } from '@/app/components/ui/ErrorText';
 import { Header } from '@/app/components/ui/Header';
@@ -46,7 +46,7 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
   const saveEntry = useSaveSleepEntry();
   const schema = createNightFormSchema(child.id, editedEntry, now);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: standardSchemaResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: initial.values,
   });
   const { errors, touchedFields, isDirty, isSubmitted, isSubmitting } = formState;

@@ -5,7 +5,7 @@ import { saveAccountState } from '@/app/db/accountStateRepository';
 import type { Course } from '@/app/domain/course';
 import { buildCourse } from '@/test/courses';
 import { createFakeAdapter, type FakeServer } from '@/test/fakeHttp';
-import { pressTab } from '@/test/pressTab';
+import { openTab } from '@/test/openTab';
 import { advanceTime, enterText, pressControl, renderApp } from '@/test/renderApp';
 
 const COMPLETED = buildCourse({ status: 'completed', quizzesPassed: 7, routinesCompleted: 12 });
@@ -31,7 +31,7 @@ async function openCourse(course: Course) {
     services: { httpAdapter },
     seedDatabase: (db) => saveAccountState(db, { course }),
   });
-  await pressTab('Learn');
+  await openTab('Learn');
   await pressControl(/^Sleep course: /);
   return certificateServer;
 }

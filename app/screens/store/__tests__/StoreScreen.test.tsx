@@ -8,7 +8,7 @@ import { type Billing, unavailableBilling } from '@/app/services/billing';
 import { buildCourse } from '@/test/courses';
 import { createFakeBilling, PRO_ENTITLEMENT, RECEIPT } from '@/test/fakeBilling';
 import { createFakeAdapter } from '@/test/fakeHttp';
-import { pressTab } from '@/test/pressTab';
+import { openTab } from '@/test/openTab';
 import { advanceTime, pressControl, renderApp } from '@/test/renderApp';
 
 interface StoreOptions {
@@ -39,7 +39,7 @@ async function openStore({
     services: { billing, httpAdapter },
     seedDatabase: (db) => saveAccountState(db, { course }),
   });
-  await pressTab('Profile');
+  await openTab('Profile');
   await pressControl(/Moonstep (Basic|Pro)/);
 }
 
