@@ -20,7 +20,8 @@ from sync.push import push_ops
 
 def list_quiz_ids(quiz_count: int) -> list[str]:
     """Return the ids of published quizzes, padded with made-up ids if too few are loaded."""
-    published_ids = Quiz.objects.filter(status=Status.PUBLISHED).values_list("id", flat=True)
+    published_quizzes = Quiz.objects.filter(status=Status.PUBLISHED).order_by("id")
+    published_ids = published_quizzes.values_list("id", flat=True)
     return [*published_ids, *(f"demo-{index}" for index in range(quiz_count))][:quiz_count]
 
 
