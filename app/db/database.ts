@@ -53,11 +53,6 @@ export class Database {
     });
   }
 
-  /** Resolves when the reads and writes requested so far have finished. */
-  waitForQueuedWork(): Promise<void> {
-    return this.mutex.runExclusive(() => undefined);
-  }
-
   /** Returns the function that removes `listener`. */
   addCommitListener(listener: CommitListener): () => void {
     this.listeners.add(listener);

@@ -14,8 +14,6 @@ export function useDatabaseMutation<Input = void, Result = void>(
   const showToast = useShowToast();
   return useMutation({
     mutationFn: (input: Input) => database.write((db) => write(db, input)),
-    // The commit queued the refetches first, so the next screen never starts from outdated data.
-    onSuccess: () => database.waitForQueuedWork(),
     onError: () => showToast({ message: t('common.saveFailed'), tone: 'error' }),
   });
 }

@@ -1,10 +1,16 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
+import { useId } from 'react';
 
 import { useAccount } from '@/app/context/AccountContext';
 import type { Executor } from '@/app/db/database';
 
-interface DatabaseQuery<T> {
+export interface ReadOptions {
+  /** For a form's initial values: a cached result can predate a save that has just finished. */
+  bypassesCache?: boolean;
+}
+
+interface DatabaseQuery<T> extends ReadOptions {
   /** A unique name, followed by every value that `read` depends on. */
   key: readonly unknown[];
   /** A commit to one of these tables runs `read` again. */
@@ -18,8 +24,9 @@ interface DatabaseQuery<T> {
 /** Returns the live result of a read, or undefined during the first one. */
 export function useDatabaseQuery<T>(query: DatabaseQuery<T>): T | undefined {
   const { database } = useAccount();
+  const instanceId = useId();
   return useQuery<T>({
-    queryKey: query.key,
+    queryKey: query.bypassesCache ? [...query.key, instanceId] : query.key,
     queryFn: () => database.read(query.read),
     meta: { tableNames: query.tables.map((table) => getTableName(table)) },
     placeholderData: query.keepsPreviousResult ? keepPreviousData : undefined,

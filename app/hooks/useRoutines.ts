@@ -2,10 +2,11 @@ import { findTonightRoutine, listRoutines } from '@/app/db/routineRepository';
 import { activeRuns } from '@/app/db/schema/activeRuns';
 import { routineRuns, routines } from '@/app/db/schema/records';
 
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { type ReadOptions, useDatabaseQuery } from './useDatabaseQuery';
 
-export function useRoutines(childId: string) {
+export function useRoutines(childId: string, options?: ReadOptions) {
   return useDatabaseQuery({
+    ...options,
     key: ['routines', childId],
     tables: [routines],
     read: (db) => listRoutines(db, childId),

@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { saveRecords } from '@/app/db/localWrites';
 import { rewards, starEvents, starTasks } from '@/app/db/schema/records';
 import {
@@ -10,11 +12,12 @@ import type { Draft, Reward, StarEvent, StarTask } from '@/app/domain/records';
 import { buildAward, buildRedemption, buildUndo, toStarHistory } from '@/app/domain/stars';
 
 import { useDatabaseMutation } from './useDatabaseMutation';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { type ReadOptions, useDatabaseQuery } from './useDatabaseQuery';
 import { useEntitlement } from './useEntitlement';
 
-export function useStarPlan(childId: string) {
+export function useStarPlan(childId: string, options?: ReadOptions) {
   return useDatabaseQuery({
+    ...options,
     key: ['starPlan', childId],
     tables: [starTasks, rewards],
     read: (db) => getStarPlan(db, childId),
@@ -44,6 +47,17 @@ export function useStarBalance(childId: string) {
     tables: [starEvents],
     read: (db) => getStarBalance(db, childId),
   });
+}
+
+/** Shows an award in the balance before its write has finished. */
+export function useBalancePreview(childId: string) {
+  const queryClient = useQueryClient();
+  const queryKey = ['starBalance', childId];
+  return {
+    addToBalance: (starCount: number) =>
+      queryClient.setQueryData<number>(queryKey, (balance = 0) => balance + starCount),
+    reloadBalance: () => queryClient.invalidateQueries({ queryKey }),
+  };
 }
 
 export function useStarHistory(childId: string, limit: number) {

@@ -17,7 +17,7 @@ CATALOG_STEPS = {
     "story": ("Story", "book-open-page-variant", 10),
     "cuddle": ("Cuddle", "teddy-bear", 3),
 }
-TASKS = [("Finished my routine", "weather-night", 2), ("Stayed in my bed", "bed", 3)]
+TASKS = [("Finished my routine", "moon-waning-crescent", 2), ("Stayed in my bed", "bed", 3)]
 REWARDS = [("Ice cream", "ice-cream", 15), ("Zoo trip", "paw", 40)]
 NOTES = [
     "Late nap in the car.",

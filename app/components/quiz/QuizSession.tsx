@@ -60,7 +60,6 @@ export function QuizSession({ quiz, onRetry }: { quiz: Quiz; onRetry: () => void
       footer={
         <Button
           label={isLast ? t('quiz.showResult') : t('quiz.next')}
-          variant={isAnswered ? 'primary' : 'surface'}
           isDisabled={!isAnswered}
           isLoading={isPending}
           onPress={() => (isLast ? saveAttempt(answers) : setQuestionIndex(questionIndex + 1))}

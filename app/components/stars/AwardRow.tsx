@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { colors } from '@/app/constants/theme';
 import type { StarTask } from '@/app/domain/records';
 import { useAnnouncement } from '@/app/hooks/useAnnouncement';
 import { useEntitlement } from '@/app/hooks/useEntitlement';
-import { useAwardStars } from '@/app/hooks/useStarPlan';
+import { useAwardStars, useBalancePreview } from '@/app/hooks/useStarPlan';
 
 import { PlanIcon } from './PlanIcon';
 import { StarCount } from './StarCount';
@@ -17,13 +17,14 @@ import { StarCount } from './StarCount';
 /** While the check mark shows, a further tap repeats the same award and adds nothing. */
 const CONFIRMATION_DURATION_MS = 1200;
 
-export function AwardRow({ task }: { task: StarTask }) {
+export const AwardRow = memo(function AwardRow({ task }: { task: StarTask }) {
   const { t } = useTranslation();
   const { isPro, requirePro } = useEntitlement();
   const { mutate: awardStars } = useAwardStars();
+  const { addToBalance, reloadBalance } = useBalancePreview(task.childId);
   const [awardId, setAwardId] = useState(() => randomUUID());
-  const [storedAwardId, setStoredAwardId] = useState<string | null>(null);
-  const isConfirmed = storedAwardId === awardId;
+  const [confirmedAwardId, setConfirmedAwardId] = useState<string | null>(null);
+  const isConfirmed = confirmedAwardId === awardId;
   useAnnouncement(isConfirmed ? t('stars.awarded', { count: task.stars }) : undefined);
 
   useEffect(() => {
@@ -32,8 +33,14 @@ export function AwardRow({ task }: { task: StarTask }) {
     return () => clearTimeout(timeout);
   }, [isConfirmed]);
 
-  const awardTask = () =>
-    awardStars({ awardId, tasks: [task] }, { onSuccess: () => setStoredAwardId(awardId) });
+  const awardTask = () => {
+    setConfirmedAwardId(awardId);
+    addToBalance(task.stars);
+    awardStars(
+      { awardId, tasks: [task] },
+      { onError: () => setConfirmedAwardId(null), onSettled: reloadBalance },
+    );
+  };
   const idleBackground = isPro ? colors.primary : colors.surfaceControl;
 
   return (
@@ -62,4 +69,4 @@ export function AwardRow({ task }: { task: StarTask }) {
       onPress={() => requirePro(awardTask)}
     />
   );
-}
+});

@@ -17,13 +17,14 @@ const getButtonClassName = tva({
       danger: 'bg-danger',
       plain: '',
       plainDanger: '',
+      // Opaque, so that the label stays readable over the clouds.
+      disabled: 'bg-track',
     },
     size: {
       regular: 'min-h-[54px] rounded-button',
       compact: 'min-h-11 rounded-control',
       child: 'min-h-[88px] rounded-full',
     },
-    isDisabled: { true: 'opacity-50' },
   },
 });
 
@@ -34,6 +35,7 @@ const CONTENT_COLORS = {
   danger: colors.onPrimary,
   plain: colors.textPrimary,
   plainDanger: colors.danger,
+  disabled: colors.textSecondary,
 };
 
 const LABEL_CLASS_NAMES = {
@@ -47,7 +49,7 @@ interface ButtonProps {
   onPress: () => void;
   icon?: IconName;
   /** A screen has one `primary` button. `surface` is for a button directly on the backdrop. */
-  variant?: keyof typeof CONTENT_COLORS;
+  variant?: Exclude<keyof typeof CONTENT_COLORS, 'disabled'>;
   size?: keyof typeof LABEL_CLASS_NAMES;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -56,7 +58,8 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps) {
   const { label, onPress, icon, isDisabled = false, isLoading = false, className } = props;
-  const { variant = 'primary', size = 'regular' } = props;
+  const { size = 'regular' } = props;
+  const variant = isDisabled ? 'disabled' : (props.variant ?? 'primary');
   const color = CONTENT_COLORS[variant];
   return (
     <Pressable
@@ -65,7 +68,7 @@ export function Button(props: ButtonProps) {
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={getButtonClassName({ variant, size, isDisabled, class: className })}
+      className={getButtonClassName({ variant, size, class: className })}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {!isLoading && icon && <Icon name={icon} color={color} size={size === 'child' ? 34 : 22} />}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 import type { IconName } from '@/app/constants/icons';
@@ -15,6 +16,6 @@ export function toIconName(name: string): IconName {
 }
 
 /** A decorative glyph. The enclosing control carries the accessible name. */
-export function Icon({ name, size = 24, color = colors.textPrimary }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 24, color = colors.textPrimary }: IconProps) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/app/constants/icons';
@@ -11,7 +12,11 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({ icon, color = colors.primary, size = 44 }: IconDiscProps) {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  color = colors.primary,
+  size = 44,
+}: IconDiscProps) {
   return (
     <View
       className="items-center justify-center rounded-full"
@@ -20,4 +25,4 @@ export function IconDisc({ icon, color = colors.primary, size = 44 }: IconDiscPr
       <Icon name={icon} size={Math.round(size * 0.58)} color={colors.onPrimary} />
     </View>
   );
-}
+});

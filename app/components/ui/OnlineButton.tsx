@@ -32,10 +32,5 @@ export function OnlineButton(props: OnlineButtonProps) {
       </View>
     );
   }
-  return (
-    // A disabled button is translucent, and its label would be unreadable on the clouds.
-    <View className="rounded-button bg-surfaceSolid">
-      <Button {...props} variant={props.isDisabled ? 'secondary' : 'primary'} />
-    </View>
-  );
+  return <Button {...props} />;
 }

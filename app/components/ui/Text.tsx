@@ -20,7 +20,12 @@ const TONES = {
   danger: 'text-danger',
 };
 
-const getTextClassName = tva({ variants: { variant: VARIANTS, tone: TONES } });
+const getTextClassName = tva({
+  variants: { variant: VARIANTS, tone: TONES, needsFallbackFont: { true: 'font-heavy' } },
+});
+
+/** The display font lacks these Latin letters, or composes them with a misplaced accent ("Ş"). */
+const EXTENDED_LATIN_PATTERN = /[\u0100-\u024F\u1E00-\u1EFF]/;
 
 export type TextTone = keyof typeof TONES;
 
@@ -30,10 +35,14 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'default', className, ...props }: TextProps) {
+  const needsFallbackFont =
+    (variant === 'title' || variant === 'figure') &&
+    typeof props.children === 'string' &&
+    EXTENDED_LATIN_PATTERN.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={getTextClassName({ variant, tone, class: className })}
+      className={getTextClassName({ variant, tone, needsFallbackFont, class: className })}
       {...props}
     />
   );

@@ -55,7 +55,7 @@ export const de: typeof en = {
   increase: '{{label}}: mehr',
   showPassword: 'Passwort anzeigen',
   hidePassword: 'Passwort verbergen',
-  minutes: '{{minutes}} Min.',
+  minutes: '{{minutes}}\u00A0Min.',
   hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
   pro: 'Pro',
   seePro: 'Moonstep Pro ansehen',

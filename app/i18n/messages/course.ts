@@ -95,7 +95,7 @@ export const en = {
 
 export const de: typeof en = {
   title: 'Schlafkurs',
-  teaser: '7 Quiz, 10 Abende und eine Teilnahmebescheinigung',
+  teaser: '7 Quiz, 10 Abende und eine Bescheinigung',
   quizzes: 'Quiz {{done}}/{{total}}',
   routines: 'Routinen {{done}}/{{total}}',
   daysLeft_one: 'Noch {{count}} Tag',

@@ -102,7 +102,7 @@ export const de: typeof en = {
     },
   },
   report: {
-    title: 'Bericht für die Kinderarztpraxis',
+    title: 'Bericht für die Arztpraxis',
     teaser: 'Schlafmuster, Mittelwerte und Notizen als PDF',
     description: 'Ein PDF mit dem Schlafmuster von {{name}}, Mittelwerten und deinen Notizen.',
     period: 'Zeitraum',

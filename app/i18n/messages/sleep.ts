@@ -105,7 +105,7 @@ export const de: typeof en = {
     deleteMessage: 'Die Nacht vom {{date}} wird auf all deinen Geräten aus dem Tagebuch entfernt.',
   },
   form: {
-    title: 'Nacht vom {{date}}',
+    title: 'Nacht: {{date}}',
     changeNight: 'Andere Nacht wählen',
     ofSleep: 'Schlaf',
     onsetHint: 'Wann ist {{name}} eingeschlafen?',

@@ -24,7 +24,7 @@ export const de: typeof en = {
   unknown: 'Bitte prüfe diese Eingabe.',
   required: 'Bitte fülle das aus.',
   tooLong: 'Das ist zu lang. Bitte kürze es.',
-  email: 'Gib eine E-Mail-Adresse ein, z. B. name@example.com.',
+  email: 'Gib eine E-Mail-Adresse ein, z.\u00A0B. name@example.com.',
   password_too_short: 'Verwende mindestens 8 Zeichen.',
   password_too_common: 'Dieses Passwort ist zu leicht zu erraten.',
   password_entirely_numeric: 'Verwende nicht nur Ziffern.',

@@ -79,7 +79,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
         <Header dismissal="close" title={t(childId ? 'children.editTitle' : 'children.add')} />
       }
       footer={
-        <Button label={t('common.save')} isDisabled={saveChild.isPending} onPress={submitForm} />
+        <Button label={t('common.save')} isLoading={saveChild.isPending} onPress={submitForm} />
       }
     >
       <View className="items-center py-2">

@@ -100,7 +100,7 @@ export function OnboardingScreen() {
       footer={
         <Button
           label={t(isLastSlide ? 'children.onboarding.submit' : 'children.onboarding.next')}
-          isDisabled={saveChild.isPending}
+          isLoading={saveChild.isPending}
           onPress={isLastSlide ? submitForm : showNextSlide}
         />
       }

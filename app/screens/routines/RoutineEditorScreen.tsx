@@ -15,7 +15,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   const { isPro } = useEntitlement();
   // Pro that expires while the editor is open must not discard the changes.
   const [wasProAtMount] = useState(isPro);
-  const routines = useRoutines(child.id);
+  const routines = useRoutines(child.id, { bypassesCache: true });
   if (!routines) return <Screen />;
 
   const routine = routines.find(({ id }) => id === routineId);

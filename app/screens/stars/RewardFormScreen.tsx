@@ -6,7 +6,7 @@ import { useStarPlan } from '@/app/hooks/useStarPlan';
 
 export function RewardFormScreen({ route }: ScreenProps<'RewardForm'>) {
   const { child } = useSelectedChild();
-  const plan = useStarPlan(child.id);
+  const plan = useStarPlan(child.id, { bypassesCache: true });
   if (!plan) return <Screen />;
   const reward = plan.rewards.find(({ id }) => id === route.params.rewardId);
   return <RewardForm childId={child.id} reward={reward} />;

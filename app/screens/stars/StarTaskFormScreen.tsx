@@ -6,7 +6,7 @@ import { useStarPlan } from '@/app/hooks/useStarPlan';
 
 export function StarTaskFormScreen({ route }: ScreenProps<'StarTaskForm'>) {
   const { child } = useSelectedChild();
-  const plan = useStarPlan(child.id);
+  const plan = useStarPlan(child.id, { bypassesCache: true });
   if (!plan) return <Screen />;
   const task = plan.tasks.find(({ id }) => id === route.params.taskId);
   return <StarTaskForm childId={child.id} task={task} />;

@@ -41,7 +41,7 @@ export function SleepDiary({ childId, header, onSelectNight }: SleepDiaryProps) 
               variant="secondary"
               size="compact"
               label={t('sleep.empty.import')}
-              onPress={() => navigation.navigate('SleepData')}
+              onPress={() => navigation.navigate('SleepImport')}
             />
           </EmptyState>
         )

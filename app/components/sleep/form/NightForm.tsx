@@ -1,9 +1,8 @@
+import { useCallback, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NightTotal } from '@/app/components/sleep/NightTotal';
 import { useNightLabels } from '@/app/components/sleep/useNightLabels';
-import { Banner } from '@/app/components/ui/Banner';
 import { Button } from '@/app/components/ui/Button';
 import { Card } from '@/app/components/ui/Card';
 import { ConfirmSheet } from '@/app/components/ui/ConfirmSheet';
@@ -13,15 +12,8 @@ import { ErrorText } from '@/app/components/ui/ErrorText';
 import { Header } from '@/app/components/ui/Header';
 import { IconButton } from '@/app/components/ui/IconButton';
 import { Screen } from '@/app/components/ui/Screen';
-import { Stepper } from '@/app/components/ui/Stepper';
-import { TextField } from '@/app/components/ui/TextField';
 import { useDateTimePicker } from '@/app/components/ui/useDateTimePicker';
-import {
-  createNightFormSchema,
-  MAX_WAKING_COUNT,
-  type NightFormValues,
-  resolveFormTimes,
-} from '@/app/domain/nightForm';
+import { createNightFormSchema, type NightFormValues } from '@/app/domain/nightForm';
 import { getLastNight } from '@/app/domain/nights';
 import type { Child, IsoDate } from '@/app/domain/records';
 import { useDiscardPrompt } from '@/app/hooks/useDiscardPrompt';
@@ -33,8 +25,7 @@ import {
 import { useNow } from '@/app/hooks/useNow';
 import { useLoggedNight } from '@/app/hooks/useSleepEntries';
 
-import { NightTimeFields } from './NightTimeFields';
-import { QualityField } from './QualityField';
+import { NightFields } from './NightFields';
 
 export function NightForm({ child, initial }: { child: Child; initial: InitialNightForm }) {
   const { editedEntry } = initial;
@@ -44,7 +35,10 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
   const { openDatePicker, pickerSheet } = useDateTimePicker();
   const readNewNightValues = useNewNightReader(child);
   const saveEntry = useSaveSleepEntry();
-  const schema = createNightFormSchema(child.id, editedEntry, now);
+  const schema = useMemo(
+    () => createNightFormSchema(child.id, editedEntry, now),
+    [child.id, editedEntry, now],
+  );
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: createResolver(schema),
     defaultValues: initial.values,
@@ -56,18 +50,21 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
   const discardPrompt = useDiscardPrompt(isDirty, isSaved);
   const storedEntry = useLoggedNight(child.id, values.night);
   const isAlreadyLogged = Boolean(storedEntry) && values.night !== editedEntry?.night && !isSaving;
-  const editOptions = { shouldDirty: true, shouldTouch: true, shouldValidate: isSubmitted };
   const date = formatNight(values.night);
+  const hasFailedSubmit = isSubmitted && !formState.isSubmitSuccessful;
 
-  // The order of the times is checked on every change, because it spans several fields.
-  const resolution = values.onset ? resolveFormTimes(values, editedEntry, now) : null;
-  const timeErrorCodes =
-    resolution?.isValid === false
-      ? { [resolution.field]: resolution.error }
-      : { onset: resolution ? undefined : errors.onset?.message };
+  const changeField = useCallback(
+    (name: keyof NightFormValues, value: string | number) =>
+      setValue(name, value, {
+        shouldDirty: true,
+        shouldTouch: true,
+        shouldValidate: hasFailedSubmit,
+      }),
+    [setValue, hasFailedSubmit],
+  );
 
   const changeNight = async (night: IsoDate) => {
-    setValue('night', night, editOptions);
+    changeField('night', night);
     if (editedEntry || values.onset) return;
     const { bedtime, wake } = await readNewNightValues(night);
     if (!touchedFields.bedtime) setValue('bedtime', bedtime);
@@ -103,7 +100,7 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
       }
       footer={
         <>
-          {isSubmitted && !schema.safeParse(values).success && (
+          {hasFailedSubmit && !schema.safeParse(values).success && (
             <Card className="rounded-control p-2">
               <ErrorText message={t('sleep.form.incomplete')} />
             </Card>
@@ -112,35 +109,16 @@ export function NightForm({ child, initial }: { child: Child; initial: InitialNi
         </>
       }
     >
-      <NightTotal
-        instants={resolution?.isValid ? resolution.instants : null}
-        hint={
-          resolution ? t('sleep.form.timesHint') : t('sleep.form.onsetHint', { name: child.name })
-        }
+      <NightFields
+        control={control}
+        values={values}
+        childName={child.name}
+        editedEntry={editedEntry}
+        isAlreadyLogged={isAlreadyLogged}
+        onsetErrorCode={errors.onset?.message}
+        qualityErrorCode={errors.quality?.message}
+        onChange={changeField}
       />
-      {isAlreadyLogged && <Banner icon="information" message={t('sleep.form.alreadyLogged')} />}
-      <NightTimeFields
-        times={values}
-        errorCodes={timeErrorCodes}
-        onChange={(field, time) => setValue(field, time, editOptions)}
-      />
-      <Card className="py-3">
-        <Stepper
-          label={t('sleep.form.wakings')}
-          value={values.wakings}
-          min={0}
-          max={MAX_WAKING_COUNT}
-          onChange={(wakings) => setValue('wakings', wakings, editOptions)}
-        />
-      </Card>
-      <QualityField
-        value={values.quality}
-        errorCode={errors.quality?.message}
-        onChange={(quality) => setValue('quality', quality, editOptions)}
-      />
-      <Card>
-        <TextField multiline control={control} name="note" label={t('sleep.form.note')} />
-      </Card>
       {pickerSheet}
       {saveEntry.data === 'conflict' && (
         <ConfirmSheet
