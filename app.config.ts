@@ -22,6 +22,12 @@ const config: ExpoConfig = {
     package: 'app.moonstep',
     // Without it, Android 12 and later deliver a timer's notification late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template and expo-file-system request these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,

@@ -21,10 +21,7 @@ const DEVELOPMENT_IMPORTS = {
   group: ['@/bench/*', '@/dev/*', '@/e2e/*', '@/test/*', './dev/*', '../*'],
   message: 'Source imports no development code, and reaches other directories through "@/".',
 };
-const ZOD_IMPORTS = ['zod', '@hookform/resolvers/zod'].map((name) => ({
-  name,
-  message: 'Use zod/v3 and createResolver: this entry point bundles all of zod’s locales.',
-}));
+const ZOD_IMPORT = { name: 'zod', message: 'Use zod/v3: this entry point bundles every locale.' };
 const DOMAIN_IMPORTS = {
   group: ['react', 'react-*', 'expo', 'expo-*'],
   message: 'app/domain holds pure rules, without React or I/O.',
@@ -45,7 +42,7 @@ const layerConfigs = LAYERS.flatMap((layer, index) =>
     return {
       files: [`app/${directory}/**`],
       ignores: ['**/__tests__/**'],
-      rules: { 'no-restricted-imports': ['error', { patterns, paths: ZOD_IMPORTS }] },
+      rules: { 'no-restricted-imports': ['error', { patterns, paths: [ZOD_IMPORT] }] },
     };
   }),
 );

@@ -1,10 +1,13 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { notifyManager, type Query, QueryClient } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { tableNames: string[] };
   }
 }
+
+// The default is a timer, which shows a result one frame later.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 /** Queries read SQLite, so they run offline and stay fresh until a commit invalidates them. */
 export function createQueryClient(): QueryClient {

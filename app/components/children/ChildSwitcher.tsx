@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -13,7 +13,7 @@ import { useSelectedChild } from '@/app/context/SelectedChildContext';
 
 import { ChildAvatar } from './ChildAvatar';
 
-export function ChildSwitcher() {
+export const ChildSwitcher = memo(function ChildSwitcher() {
   const { t } = useTranslation();
   const { child, allChildren, selectChild } = useSelectedChild();
   const [isOpen, setIsOpen] = useState(false);
@@ -67,4 +67,4 @@ export function ChildSwitcher() {
       )}
     </>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/ui/Banner';
 import { useEntitlement } from '@/app/hooks/useEntitlement';
 
 /** Explains a read-only screen after Pro has ended. Renders nothing otherwise. */
-export function ProExpiredBanner({ message }: { message: string }) {
+export const ProExpiredBanner = memo(function ProExpiredBanner({ message }: { message: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { accessLevel } = useEntitlement();
@@ -18,4 +19,4 @@ export function ProExpiredBanner({ message }: { message: string }) {
       action={{ label: t('common.renewPro'), onPress: () => navigation.navigate('Store') }}
     />
   );
-}
+});

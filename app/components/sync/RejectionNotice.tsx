@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/app/components/ui/Banner';
@@ -5,7 +6,7 @@ import { useErrorMessages } from '@/app/hooks/useErrorMessages';
 import { useClearRejections, useRejections } from '@/app/hooks/useSyncStatus';
 
 /** Says why the server refused changes. Renders nothing when it refused none. */
-export function RejectionNotice() {
+export const RejectionNotice = memo(function RejectionNotice() {
   const { t } = useTranslation();
   const { describeErrorCode } = useErrorMessages();
   const rejections = useRejections() ?? [];
@@ -21,4 +22,4 @@ export function RejectionNotice() {
       action={{ label: t('sync.dismiss'), onPress: clearRejections.mutate }}
     />
   );
-}
+});

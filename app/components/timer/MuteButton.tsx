@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/app/components/ui/IconButton';
 import { useIsMuted } from '@/app/hooks/useSoundSettings';
 
-export function MuteButton() {
+export const MuteButton = memo(function MuteButton() {
   const { t } = useTranslation();
   const [isMuted, setIsMuted] = useIsMuted();
   return (
@@ -13,4 +14,4 @@ export function MuteButton() {
       onPress={() => setIsMuted(!isMuted)}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import type { IconName } from '@/app/constants/icons';
 import { colors } from '@/app/constants/theme';
