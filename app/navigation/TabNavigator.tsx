@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/app/components/ui/Icon';
@@ -14,7 +15,8 @@ import { StarsScreen } from '@/app/screens/stars/StarsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_ICON_HEIGHT = 44;
+const TAB_LABEL_HEIGHT = 16;
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'weather-night',
@@ -26,6 +28,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -38,7 +41,7 @@ export function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.strong, fontWeight: 'normal', fontSize: 12 },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: TAB_ICON_HEIGHT + TAB_LABEL_HEIGHT * Math.min(fontScale, 2) + insets.bottom,
           paddingTop: 3,
           borderTopWidth: 0,
           backgroundColor: colors.surfaceSolid,

@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { ProBadge } from './ProBadge';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 
 interface LinkCardProps {
   icon: IconName;
@@ -25,16 +25,7 @@ export function LinkCard({ icon, color, title, subtitle, isLocked, onPress }: Li
       <View className={isLocked ? 'opacity-50' : ''}>
         <IconDisc icon={icon} color={color} />
       </View>
-      <View className="flex-1">
-        <Text variant="label" tone={isLocked ? 'secondary' : 'default'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} tone={isLocked ? 'secondary' : 'default'} />
       {isLocked ? <ProBadge /> : <Icon name="chevron-right" color={colors.primary} />}
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
-import { Text, type TextTone } from './Text';
+import { RowLabel } from './RowLabel';
+import type { TextTone } from './Text';
 
 export interface RowProps extends Omit<PressableProps, 'children' | 'onPress'> {
   title: string;
@@ -24,16 +25,7 @@ export function Row(props: RowProps) {
       {...pressable}
     >
       {leading}
-      <View className="flex-1">
-        <Text variant="label" tone={tone} className="text-[16px]">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} tone={tone} />
       {trailing}
     </Pressable>
   );

@@ -2,7 +2,7 @@ import { Switch, View } from 'react-native';
 
 import { colors } from '@/app/constants/theme';
 
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 
 interface SwitchRowProps {
   title: string;
@@ -14,16 +14,7 @@ interface SwitchRowProps {
 export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
   return (
     <View className="min-h-14 flex-row items-center gap-3 rounded-control bg-surfaceInset px-3.5 py-2">
-      <View className="flex-1">
-        <Text variant="label" className="text-[16px]">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} />
       <Switch
         aria-label={title}
         value={value}

@@ -51,7 +51,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         }
       >
         <Mascot size={height * (hasNotice ? 0.2 : 0.26)} />
-        <Text role="heading" variant="figure" className="mt-2 text-[46px] leading-[54px]">
+        <Text
+          role="heading"
+          variant="figure"
+          maxFontSizeMultiplier={1.2}
+          className="mt-2 text-[46px] leading-[54px]"
+        >
           {t('common.appName')}
         </Text>
         {!hasNotice && (
