@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type PropsWithChildren, useCallback, useEffect, useMemo, useState } from 'react';
 
 import { createRequiredContext } from './createRequiredContext';
+import { useRethrow } from './useRethrow';
 
 /** A small value that stays on this device. Declare each one once, beside the hook that uses it. */
 export interface Setting<T> {
@@ -34,10 +35,11 @@ async function loadValues(): Promise<Settings['values']> {
 
 export function SettingsProvider({ children }: PropsWithChildren) {
   const [values, setValues] = useState<Settings['values']>();
+  const rethrow = useRethrow();
 
   useEffect(() => {
-    void loadValues().then(setValues);
-  }, []);
+    loadValues().then(setValues, rethrow);
+  }, [rethrow]);
 
   const setValue = useCallback((storageKey: string, value: unknown) => {
     setValues((current) => ({ ...current, [storageKey]: value }));
